@@ -1,0 +1,13 @@
+export type * from './billing';
+export type * from './facebook';
+export type * from './haptics';
+export type * from './links';
+export type * from './outcome';
+export type * from './photos';
+export type * from './push';
+export type * from './read-aloud';
+export type * from './secure-store';
+export type * from './services';
+export type * from './sharing';
+export type * from './speech';
+export { ServicesProvider, useServices } from './ServicesProvider';
