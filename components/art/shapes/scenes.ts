@@ -22,17 +22,17 @@ const { amber, blue, coral, green, violet } = paint;
 
 // Every scene is drawn on 160 by 128, over this patch of its tint.
 export const backdrop =
-  'M84 5C128 3 158 30 158 72C158 110 132 125 82 125C30 125 2 114 2 76C2 36 38 7 84 5Z';
+  'M88 4C134 3 159 32 159 78C159 118 140 126 82 126C22 126 1 118 1 80C1 36 36 5 88 4Z';
 
 function onTheLeft(shapes: Shape[], turn = 0): Shape[] {
-  return [shadow(52, 24), ...place({ x: 52 + turn / 2, y: 81, scale: 0.84, turn }, shapes)];
+  return [shadow(50, 24), ...place({ x: 50 + turn / 2, y: 79.5, scale: 0.88, turn }, shapes)];
 }
 
 export const scenes = {
   children: {
     tint: 'green',
     shapes: [
-      ...onTheLeft(creature('happy', 22, 110), 4),
+      ...onTheLeft(creature('caring', 22, 110), 4),
       shadow(117, 20),
       ...place({ x: 117, y: 87 }, eggInNest),
       ...place({ x: 117, y: 39 }, plusBadge),
@@ -71,7 +71,7 @@ export const scenes = {
     shapes: [
       ...place({ x: 112, y: 49, scale: 0.95 }, cloudWithoutSignal),
       line('M102 77l-2 6M116 80l-2 6M130 77l-2 6M107 93l-2 6M122 94l-2 6', blue, 2.6),
-      ...onTheLeft(creature('thinking')),
+      ...onTheLeft(creature('worried')),
     ],
   },
   error: {
@@ -79,7 +79,7 @@ export const scenes = {
     shapes: [
       shadow(116, 27),
       ...place({ x: 114, y: 101 }, tumblingBlocks),
-      ...onTheLeft(creature('caring', 65, 65), -5),
+      ...onTheLeft(creature('worried', 60, 60), -5),
     ],
   },
   lost: {
@@ -118,15 +118,15 @@ export const scenes = {
     tint: 'indigo',
     shapes: [
       ...place({ x: 112, y: 51, turn: 10 }, lightBulb),
-      ...onTheLeft(creature('curious', 22, 130), 3),
+      ...onTheLeft(creature('happy', 22, 130), 3),
       sparkle(130, 94, 5, violet),
     ],
   },
   mail: {
     tint: 'blue',
     shapes: [
-      ...place({ x: 116, y: 49, turn: -12, scale: 0.92 }, sentEnvelope),
-      ...onTheLeft(creature('happy', 22, 120)),
+      ...place({ x: 117, y: 52, turn: -12, scale: 0.92 }, sentEnvelope),
+      ...onTheLeft(creature('curious', 22, 120)),
       sparkle(116, 94, 5, amber),
     ],
   },
