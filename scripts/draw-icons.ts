@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
 
-import { mark, portrait } from '../components/art/shapes/creature.ts';
+import { creature, mark, portrait } from '../components/art/shapes/creature.ts';
 import { box, place, solid, type Shape } from '../components/art/shapes/pen.ts';
 import { paint } from '../lib/theme/art.ts';
 
@@ -54,5 +54,5 @@ for (const { name, size, content, opaque } of icons) {
     viewBox="0 0 100 100">${content}</svg>`;
   const image = sharp(Buffer.from(svg));
   if (opaque) image.removeAlpha();
-  await image.png({ palette: true, dither: 0 }).toFile(join(ASSETS, `${name}.png`));
+  await image.png({ palette: !opaque, dither: 0 }).toFile(join(ASSETS, `${name}.png`));
 }

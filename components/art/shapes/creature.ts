@@ -1,13 +1,15 @@
 import { paint } from '../../../lib/theme/art.ts';
 import { dot, line, oval, place, soft, solid, type Shape } from './pen.ts';
 
-const { amber, blush, cream, gold, ink, orange, white, wood } = paint;
+const { amber, blush, coral, cream, gold, ink, orange, white, wood } = paint;
 
 const eye = [solid(oval(0, 0, 5.6, 6.4), ink), dot(1.9, -2.4, 2, white)];
 
 function openEyes(gazeX: number, gazeY: number, scale = 1): Shape[] {
   return [-12, 12].flatMap((x) => place({ x: x + gazeX, y: gazeY - 2.5, scale }, eye));
 }
+
+const heart = soft('M23 -29c-10 -6 -4 -13 0 -8c4 -5 10 2 0 8Z', coral, 2);
 
 const expressions = {
   curious: openEyes(0, 0),
@@ -18,8 +20,8 @@ const expressions = {
     solid('M-4.8 7.5H4.8C4.4 14.5 -4.4 14.5 -4.8 7.5Z', ink),
   ],
   caring: [
-    ...openEyes(0, 0),
-    solid(oval(-12, 4.6, 7.5, 3.6) + oval(12, 4.6, 7.5, 3.6), cream),
+    ...openEyes(0, 0.5),
+    heart,
     line('M-18 -10.5q3 -3 7.5 -3M18 -10.5q-3 -3 -7.5 -3', wood, 1.8),
   ],
   worried: [
@@ -72,5 +74,5 @@ export function creature(expression: Expression, leftWing = 22, rightWing = 22):
   ];
 }
 
-/** The brand mark, centred on (0, 0). It fits a circle 104 across and a square of 100. */
+/** The brand mark, centred on (0, 0). It fits a square of 100. */
 export const mark = place({ x: 0, y: 10.5 }, creature('curious', 38, 38));

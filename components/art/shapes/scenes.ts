@@ -79,7 +79,7 @@ export const scenes = {
     shapes: [
       shadow(116, 27),
       ...place({ x: 114, y: 101 }, tumblingBlocks),
-      ...onTheLeft(creature('worried', 60, 60), -5),
+      ...onTheLeft(creature('worried', 48, 60), -3),
     ],
   },
   lost: {
@@ -87,7 +87,7 @@ export const scenes = {
     shapes: [
       shadow(118, 18),
       ...place({ x: 116, y: 69 }, signpost),
-      ...onTheLeft(creature('thinking', 100, 100), -6),
+      ...onTheLeft(creature('thinking', 22, 100), -4),
     ],
   },
   locked: {
