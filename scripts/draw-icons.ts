@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import sharp from 'sharp';
 
-import { creature, mark, portrait } from '../components/art/shapes/creature.ts';
+import { mark, portrait } from '../components/art/shapes/creature.ts';
 import { box, place, solid, type Shape } from '../components/art/shapes/pen.ts';
 import { paint } from '../lib/theme/art.ts';
 
@@ -36,7 +36,7 @@ function centred(scale: number): Shape[] {
 
 const closeUp = [
   solid(box(0, 0, 100, 100, 0), paint.emerald),
-  ...place({ x: 48, y: 74, scale: 1.14, turn: 7 }, creature('curious')),
+  ...place({ x: 49, y: 75, scale: 1.16, turn: 6 }, portrait('curious')),
 ];
 const head = place({ x: 50, y: 64.5, scale: 1.08 }, portrait('curious'));
 
@@ -44,7 +44,7 @@ const icons = [
   { name: 'icon', size: 1024, content: inColour(closeUp), opaque: true },
   { name: 'adaptive-icon', size: 1024, content: inColour(centred(SAFE_ZONE_SCALE)) },
   { name: 'adaptive-icon-monochrome', size: 1024, content: asStencil(centred(SAFE_ZONE_SCALE)) },
-  { name: 'splash-icon', size: 1024, content: inColour(centred(0.9)) },
+  { name: 'splash-icon', size: 1024, content: inColour(centred(0.86)) },
   { name: 'notification-icon', size: 96, content: asStencil(head) },
   { name: 'favicon', size: 48, content: inColour(head) },
 ];
