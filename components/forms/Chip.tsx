@@ -1,0 +1,51 @@
+import { Icon, type IconName } from '@/components/Icon';
+import { Text } from '@/components/Text';
+import { makeStyles } from '@/lib/theme';
+
+import { Touchable } from './Touchable';
+
+type Props = {
+  label: string;
+  onPress: () => void;
+  /** Makes the chip one of a set of choices. Without it, the chip is a button. */
+  selected?: boolean;
+  icon?: IconName;
+  disabled?: boolean;
+};
+
+export function Chip({ label, selected, icon, ...props }: Props) {
+  const styles = useStyles();
+  const color = selected ? 'onSolid' : 'text';
+  return (
+    <Touchable
+      {...props}
+      role={selected === undefined ? 'button' : 'radio'}
+      aria-checked={selected}
+      style={[styles.chip, selected && styles.selected]}
+    >
+      {icon && <Icon name={icon} size={16} color={color} />}
+      <Text variant="label" color={color} style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({ colors, tones, space, radius, size }) => ({
+  chip: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radius.panel,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: tones.green.solid, backgroundColor: tones.green.solid },
+  label: { flexShrink: 1 },
+}));
