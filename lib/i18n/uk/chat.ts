@@ -1,0 +1,3 @@
+import type { Ukrainian } from '../ukrainian';
+
+export const chat: Ukrainian<'chat'> = {};

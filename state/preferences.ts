@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+import { deviceLocale, i18n } from '@/lib/i18n';
+import type { Locale } from '@/schemas/languages';
+
+type Preferences = {
+  /** Null until somebody chooses, so that the app follows the device. */
+  locale: Locale | null;
+  familyCode: string | null;
+};
+
+/** What belongs to the device, and so outlasts a sign-out. */
+export const usePreferences = create<Preferences>()(
+  persist((): Preferences => ({ locale: null, familyCode: null }), {
+    name: 'askling.preferences',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  })
+);
+
+export async function restorePreferences() {
+  await usePreferences.persist.rehydrate();
+  await i18n.changeLanguage(usePreferences.getState().locale ?? deviceLocale());
+}
+
+export function chooseLocale(locale: Locale) {
+  usePreferences.setState({ locale });
+  void i18n.changeLanguage(locale);
+}
+
+export function rememberFamilyCode(familyCode: string | null) {
+  usePreferences.setState({ familyCode });
+}

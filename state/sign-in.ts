@@ -1,0 +1,70 @@
+import { randomUUID } from 'expo-crypto';
+import { Image } from 'expo-image';
+import { create } from 'zustand';
+
+import { api } from '@/lib/api';
+import { authHeaders, setCredentials } from '@/lib/api/transport';
+import { openSavedQueries } from '@/lib/query-client';
+import type { Services } from '@/lib/services';
+
+type Person = { role: 'parent' } | { role: 'child'; id: string; name: string };
+type StoredSignIn = { id: string; token: string; person: Person };
+
+const STORE_KEY = 'askling.sign-in';
+
+type SignInState = {
+  person: Person | null;
+  /** Whose sign-in the server has just ended, so that they can be told. */
+  endedFor: Person['role'] | null;
+};
+
+/** Who holds this device. A device has one sign-in at a time. */
+export const useSignIn = create<SignInState>(() => ({ person: null, endedFor: null }));
+
+let eraseSavedQueries: (() => Promise<void>) | undefined;
+
+async function activate(services: Services, { id, token, person }: StoredSignIn) {
+  eraseSavedQueries = await openSavedQueries(id);
+  setCredentials({ token, onRejected: () => void forget(services, person.role) });
+}
+
+async function forget(services: Services, endedFor: SignInState['endedFor']) {
+  setCredentials(null);
+  useSignIn.setState({ person: null, endedFor });
+  services.push.clear();
+  await Promise.allSettled([
+    services.secureStore.removeItem(STORE_KEY),
+    eraseSavedQueries?.(),
+    Image.clearMemoryCache(),
+    Image.clearDiskCache(),
+  ]);
+}
+
+export async function restoreSignIn(services: Services) {
+  const saved = await services.secureStore.getItem(STORE_KEY);
+  if (!saved) return;
+  const stored = JSON.parse(saved) as StoredSignIn;
+  await activate(services, stored);
+  useSignIn.setState({ person: stored.person });
+}
+
+/** `preload` runs with the new token, before the person's screens replace the sign-in screen. */
+export async function signIn(services: Services, token: string, person: Person, preload?: () => Promise<void>) {
+  const stored = { id: randomUUID(), token, person };
+  await services.secureStore.setItem(STORE_KEY, JSON.stringify(stored));
+  await activate(services, stored);
+  await preload?.();
+  useSignIn.setState({ person, endedFor: null });
+}
+
+/** Works offline too: the device forgets the token whether or not the server hears of it. */
+export async function signOut(services: Services) {
+  const headers = authHeaders();
+  await forget(services, null);
+  api.auth.signout.$post({}, { headers }).catch(() => undefined);
+}
+
+/** For the child's screens. Null only in the moment between a sign-out and their closing. */
+export function useSignedInChild() {
+  return useSignIn(({ person }) => (person?.role === 'child' ? person : null));
+}
