@@ -49,7 +49,12 @@ export async function restoreSignIn(services: Services) {
 }
 
 /** `preload` runs with the new token, before the person's screens replace the sign-in screen. */
-export async function signIn(services: Services, token: string, person: Person, preload?: () => Promise<void>) {
+export async function signIn(
+  services: Services,
+  token: string,
+  person: Person,
+  preload?: () => Promise<void>
+) {
   const stored = { id: randomUUID(), token, person };
   await services.secureStore.setItem(STORE_KEY, JSON.stringify(stored));
   await activate(services, stored);

@@ -15,7 +15,12 @@ export type Choices<Value> = {
 
 type Props<Value> = Omit<SheetProps, 'children'> & Choices<Value>;
 
-export function ChoiceSheet<Value extends string | number | null>({ options, value, onChange, ...sheet }: Props<Value>) {
+export function ChoiceSheet<Value extends string | number | null>({
+  options,
+  value,
+  onChange,
+  ...sheet
+}: Props<Value>) {
   const styles = useStyles();
   return (
     <Sheet {...sheet}>

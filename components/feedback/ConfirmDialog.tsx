@@ -15,7 +15,16 @@ type Props = Omit<DialogProps, 'tone'> & {
   error?: unknown;
 };
 
-export function ConfirmDialog({ confirmLabel, cancelLabel, onConfirm, destructive, busy, error, children, ...dialog }: Props) {
+export function ConfirmDialog({
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  destructive,
+  busy,
+  error,
+  children,
+  ...dialog
+}: Props) {
   const { t } = useTranslation();
   const tone = destructive ? 'red' : 'green';
   return (
@@ -23,7 +32,12 @@ export function ConfirmDialog({ confirmLabel, cancelLabel, onConfirm, destructiv
       {children}
       <ErrorNotice error={error} />
       <Button label={confirmLabel} tone={tone} busy={busy} onPress={onConfirm} />
-      <Button label={cancelLabel ?? t('cancel')} variant="outline" tone="grey" onPress={dialog.onClose} />
+      <Button
+        label={cancelLabel ?? t('cancel')}
+        variant="outline"
+        tone="grey"
+        onPress={dialog.onClose}
+      />
     </Dialog>
   );
 }

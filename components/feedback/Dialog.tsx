@@ -19,7 +19,14 @@ export type DialogProps = {
   children?: ReactNode;
 };
 
-export function Dialog({ title, message, icon, tone = 'green', children, ...overlay }: DialogProps) {
+export function Dialog({
+  title,
+  message,
+  icon,
+  tone = 'green',
+  children,
+  ...overlay
+}: DialogProps) {
   const styles = useStyles();
   return (
     <Overlay {...overlay} label={title} placement="center">

@@ -12,7 +12,12 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps) {
   const { t } = useTranslation();
   return (
     <ScrollView style={styles.page} contentContainerStyle={styles.content}>
-      <EmptyState scene="error" title={t('crash.title')} message={t('crash.message')} action={{ label: t('retry'), icon: 'refresh-cw', onPress: retry }} />
+      <EmptyState
+        scene="error"
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={{ label: t('retry'), icon: 'refresh-cw', onPress: retry }}
+      />
     </ScrollView>
   );
 }

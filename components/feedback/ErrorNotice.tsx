@@ -11,5 +11,11 @@ export function ErrorNotice({ error, onRetry }: Props) {
   const { t } = useTranslation();
   const errorMessage = useErrorMessage();
   if (!error) return null;
-  return <Notice tone="red" message={errorMessage(error)} action={onRetry && { label: t('retry'), onPress: onRetry }} />;
+  return (
+    <Notice
+      tone="red"
+      message={errorMessage(error)}
+      action={onRetry && { label: t('retry'), onPress: onRetry }}
+    />
+  );
 }

@@ -11,7 +11,12 @@ export function NotFoundScreen() {
   const home = useSignIn(({ person }) => `/${person?.role ?? ''}`);
   return (
     <Screen>
-      <EmptyState scene="lost" title={t('notFound.title')} message={t('notFound.message')} action={{ label: t('notFound.home'), icon: 'home', onPress: () => router.replace(home) }} />
+      <EmptyState
+        scene="lost"
+        title={t('notFound.title')}
+        message={t('notFound.message')}
+        action={{ label: t('notFound.home'), icon: 'home', onPress: () => router.replace(home) }}
+      />
     </Screen>
   );
 }

@@ -34,7 +34,9 @@ export function Notice({ message, title, tone = 'blue', icon, action }: Props) {
         <Text variant="secondary" color={tone} onTint>
           {message}
         </Text>
-        {action && <Button {...action} compact variant="outline" tone={tone} style={styles.action} />}
+        {action && (
+          <Button {...action} compact variant="outline" tone={tone} style={styles.action} />
+        )}
       </View>
     </View>
   );

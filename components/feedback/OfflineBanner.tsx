@@ -12,7 +12,12 @@ export function OfflineBanner({ style }: Props) {
   if (useIsOnline()) return null;
   return (
     <View style={style}>
-      <Notice tone="amber" icon="wifi-off" title={t('offline.title')} message={t('offline.message')} />
+      <Notice
+        tone="amber"
+        icon="wifi-off"
+        title={t('offline.title')}
+        message={t('offline.message')}
+      />
     </View>
   );
 }

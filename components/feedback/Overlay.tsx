@@ -55,7 +55,13 @@ const useStyles = makeStyles(({ colors, space, radius, size }) => ({
   stage: { flex: 1, alignItems: 'center' },
   center: { justifyContent: 'center', padding: space.lg },
   bottom: { justifyContent: 'flex-end', paddingTop: space.xxl },
-  panel: { zIndex: 1, width: '100%', flexShrink: 1, overflow: 'hidden', backgroundColor: colors.card },
+  panel: {
+    zIndex: 1,
+    width: '100%',
+    flexShrink: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+  },
   card: { maxWidth: size.form, borderRadius: radius.bubble },
   sheet: { borderTopLeftRadius: radius.panel, borderTopRightRadius: radius.panel },
 }));

@@ -9,7 +9,15 @@ export function ProgressBar({ label, value, max, tone = 'green' }: Props) {
   const backgroundColor = useTheme().tones[tone].vivid;
   const filled = Math.min(value, max);
   return (
-    <View accessible role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={max} aria-valuenow={filled} style={styles.track}>
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={max}
+      aria-valuenow={filled}
+      style={styles.track}
+    >
       <View style={[styles.fill, { flex: filled, backgroundColor }]} />
       <View style={{ flex: max - filled }} />
     </View>

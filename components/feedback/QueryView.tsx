@@ -23,7 +23,9 @@ export function QueryView<Data>({ query, isEmpty, empty, children }: Props<Data>
     return isEmpty?.(data) ? empty : children(data);
   }
   if (isPaused) {
-    return <EmptyState scene="offline" title={t('notSaved.title')} message={t('notSaved.message')} />;
+    return (
+      <EmptyState scene="offline" title={t('notSaved.title')} message={t('notSaved.message')} />
+    );
   }
   return error ? <ErrorState error={error} onRetry={() => query.refetch()} /> : <LoadingState />;
 }

@@ -21,7 +21,18 @@ type Props = {
   style?: StyleProp<ViewStyle>;
 };
 
-export function Button({ label, onPress, variant = 'solid', tone = 'green', icon, compact, busy = false, disabled = false, style, ...props }: Props) {
+export function Button({
+  label,
+  onPress,
+  variant = 'solid',
+  tone = 'green',
+  icon,
+  compact,
+  busy = false,
+  disabled = false,
+  style,
+  ...props
+}: Props) {
   const styles = useStyles();
   const { surface, ink } = buttonLook(useTheme(), variant, tone);
   const spinnerColor = useInk(ink.color, ink.onTint);

@@ -21,7 +21,12 @@ export function ChipRow({ label, role = 'group', wrap, children }: Props) {
   );
   if (wrap) return chips;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.scroller}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+    >
       {chips}
     </ScrollView>
   );

@@ -10,7 +10,13 @@ type Props<Values extends FieldValues, Parsed> = Omit<TextFieldProps, 'value' | 
 };
 
 /** A text field bound to a form. The schema's complaint comes first, then the `error` handed in. */
-export function FormField<Values extends FieldValues, Parsed>({ control, name, error, onChangeText, ...props }: Props<Values, Parsed>) {
+export function FormField<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  error,
+  onChangeText,
+  ...props
+}: Props<Values, Parsed>) {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,

@@ -17,7 +17,15 @@ type Props = {
   disabled?: boolean;
 };
 
-export function IconButton({ icon, label, onPress, variant = 'plain', tone = 'grey', busy = false, disabled = false }: Props) {
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  variant = 'plain',
+  tone = 'grey',
+  busy = false,
+  disabled = false,
+}: Props) {
   const styles = useStyles();
   const { surface, ink } = buttonLook(useTheme(), variant, tone);
   const spinnerColor = useInk(ink.color, ink.onTint);
@@ -29,7 +37,11 @@ export function IconButton({ icon, label, onPress, variant = 'plain', tone = 'gr
       disabled={disabled || busy}
       style={[styles.button, surface]}
     >
-      {busy ? <ActivityIndicator color={spinnerColor} aria-hidden /> : <Icon name={icon} {...ink} />}
+      {busy ? (
+        <ActivityIndicator color={spinnerColor} aria-hidden />
+      ) : (
+        <Icon name={icon} {...ink} />
+      )}
     </Touchable>
   );
 }

@@ -14,7 +14,13 @@ type Props<Value> = {
   glass?: boolean;
 };
 
-export function SegmentedControl<Value extends string | number>({ label, options, value, onChange, glass }: Props<Value>) {
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+  glass,
+}: Props<Value>) {
   const styles = useStyles();
   const restingColor = glass ? 'onSolid' : 'grey';
   return (
@@ -22,7 +28,13 @@ export function SegmentedControl<Value extends string | number>({ label, options
       {options.map((option) => {
         const selected = option.value === value;
         return (
-          <Touchable key={option.value} role="radio" aria-checked={selected} onPress={() => onChange(option.value)} style={[styles.segment, selected && styles.selected]}>
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={selected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, selected && styles.selected]}
+          >
             <Text variant="label" center color={selected ? 'text' : restingColor}>
               {option.label}
             </Text>

@@ -24,11 +24,25 @@ export function Stepper({ label, hint, value, min, max, onChange }: Props) {
         <Text variant="label" style={styles.label}>
           {label}
         </Text>
-        <IconButton icon="minus" label={t('decrease', { label })} variant="soft" tone="green" disabled={value <= min} onPress={() => onChange(value - 1)} />
+        <IconButton
+          icon="minus"
+          label={t('decrease', { label })}
+          variant="soft"
+          tone="green"
+          disabled={value <= min}
+          onPress={() => onChange(value - 1)}
+        />
         <Text variant="header" center aria-live="polite" style={styles.value}>
           {value}
         </Text>
-        <IconButton icon="plus" label={t('increase', { label })} variant="soft" tone="green" disabled={value >= max} onPress={() => onChange(value + 1)} />
+        <IconButton
+          icon="plus"
+          label={t('increase', { label })}
+          variant="soft"
+          tone="green"
+          disabled={value >= max}
+          onPress={() => onChange(value + 1)}
+        />
       </View>
       {hint ? (
         <Text variant="secondary" color="muted">

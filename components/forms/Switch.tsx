@@ -30,5 +30,10 @@ const useStyles = makeStyles(({ colors, tones, radius }) => ({
     backgroundColor: tones.grey.vivid,
   },
   on: { backgroundColor: tones.green.solid },
-  thumb: { width: THUMB, height: THUMB, borderRadius: radius.round, backgroundColor: colors.onSolid },
+  thumb: {
+    width: THUMB,
+    height: THUMB,
+    borderRadius: radius.round,
+    backgroundColor: colors.onSolid,
+  },
 }));

@@ -60,7 +60,12 @@ export function TextField({ label, hint, error, icon, style, ...input }: TextFie
         )}
       </View>
       {note ? (
-        <Text id={noteId} role={error ? 'alert' : undefined} variant="secondary" color={error ? 'red' : 'muted'}>
+        <Text
+          id={noteId}
+          role={error ? 'alert' : undefined}
+          variant="secondary"
+          color={error ? 'red' : 'muted'}
+        >
           {note}
         </Text>
       ) : null}

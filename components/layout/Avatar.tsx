@@ -14,7 +14,12 @@ export function Avatar({ name, size = 48 }: Props) {
   const sum = letters.reduce((total, letter) => total + letter.charCodeAt(0), 0);
   return (
     <Disc size={size} fill={tones[TONES[sum % TONES.length] ?? 'green'].solid}>
-      <Text variant="title" color="onSolid" allowFontScaling={false} style={{ fontSize: size * 0.44, lineHeight: size * 0.62 }}>
+      <Text
+        variant="title"
+        color="onSolid"
+        allowFontScaling={false}
+        style={{ fontSize: size * 0.44, lineHeight: size * 0.62 }}
+      >
         {letters[0]?.toUpperCase()}
       </Text>
     </Disc>

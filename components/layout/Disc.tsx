@@ -5,7 +5,13 @@ type Props = { size: number; fill: string; radius?: number; children: ReactNode 
 
 export function Disc({ size, fill, radius = size / 2, children }: Props) {
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size, borderRadius: radius, backgroundColor: fill }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.disc,
+        { width: size, height: size, borderRadius: radius, backgroundColor: fill },
+      ]}
+    >
       {children}
     </View>
   );

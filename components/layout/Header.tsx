@@ -22,7 +22,9 @@ export function Header({ title, subtitle, back, leading, actions }: Props) {
   const { t } = useTranslation();
   return (
     <View style={[styles.header, back !== undefined && styles.withBack]}>
-      {back !== undefined && <IconButton icon="arrow-left" label={t('back')} onPress={() => goBack(back)} />}
+      {back !== undefined && (
+        <IconButton icon="arrow-left" label={t('back')} onPress={() => goBack(back)} />
+      )}
       {leading}
       <View style={styles.titles}>
         <Text role="heading" variant="header" numberOfLines={2}>

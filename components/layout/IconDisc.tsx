@@ -16,7 +16,11 @@ type Props = {
 export function IconDisc({ icon, tone = 'green', size = 48, soft, tile }: Props) {
   const { tones, radius } = useTheme();
   return (
-    <Disc size={size} fill={soft ? tones[tone].tint : tones[tone].solid} radius={tile ? radius.control : undefined}>
+    <Disc
+      size={size}
+      fill={soft ? tones[tone].tint : tones[tone].solid}
+      radius={tile ? radius.control : undefined}
+    >
       <Icon name={icon} size={Math.round(size * 0.46)} color={soft ? tone : 'onSolid'} />
     </Disc>
   );

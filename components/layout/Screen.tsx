@@ -26,7 +26,16 @@ type Props = {
   children: ReactNode;
 };
 
-export function Screen({ header, hero, gradient = 'green', footer, scroll = true, width = 'readable', onRefresh, children }: Props) {
+export function Screen({
+  header,
+  hero,
+  gradient = 'green',
+  footer,
+  scroll = true,
+  width = 'readable',
+  onRefresh,
+  children,
+}: Props) {
   const styles = useStyles();
   const { colors, gradients } = useTheme();
   const insets = useSafeAreaInsets();
@@ -39,7 +48,10 @@ export function Screen({ header, hero, gradient = 'green', footer, scroll = true
     </Column>
   );
   const footerBar = footer ? (
-    <View style={[styles.footer, { paddingBottom: insets.bottom }]} onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}>
+    <View
+      style={[styles.footer, { paddingBottom: insets.bottom }]}
+      onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+    >
       <Column width={width} style={scroll && styles.footerContent}>
         {footer}
       </Column>
@@ -57,14 +69,21 @@ export function Screen({ header, hero, gradient = 'green', footer, scroll = true
             <Scroller onRefresh={onRefresh} covered={footerHeight}>
               {hero}
               {banner}
-              <Column width={width} style={[styles.content, !footer && { marginBottom: insets.bottom }]}>
+              <Column
+                width={width}
+                style={[styles.content, !footer && { marginBottom: insets.bottom }]}
+              >
                 {children}
               </Column>
             </Scroller>
             <KeyboardStickyView offset={{ opened: insets.bottom }}>{footerBar}</KeyboardStickyView>
           </>
         ) : (
-          <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.fill}>
+          <KeyboardAvoidingView
+            behavior="padding"
+            keyboardVerticalOffset={-insets.bottom}
+            style={styles.fill}
+          >
             {hero}
             {banner}
             <Column width={width} style={styles.fill}>

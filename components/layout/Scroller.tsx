@@ -28,7 +28,9 @@ export function Scroller({ onRefresh, covered = 0, children }: Props) {
       bottomOffset={covered + FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      refreshControl={onRefresh && <RefreshControl refreshing={refreshing && online} onRefresh={refresh} />}
+      refreshControl={
+        onRefresh && <RefreshControl refreshing={refreshing && online} onRefresh={refresh} />
+      }
     >
       {children}
     </KeyboardAwareScrollView>

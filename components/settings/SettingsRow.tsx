@@ -25,7 +25,17 @@ type Props = RowContent &
     onPress?: () => unknown;
   };
 
-export function SettingsRow({ label, description, icon, tone = 'grey', leading, value, trailing, onPress, ...control }: Props) {
+export function SettingsRow({
+  label,
+  description,
+  icon,
+  tone = 'grey',
+  leading,
+  value,
+  trailing,
+  onPress,
+  ...control
+}: Props) {
   const styles = useStyles();
   const content = (
     <>

@@ -10,10 +10,13 @@ const CALENDAR_DAY = /^\d{4}-\d{2}-\d{2}$/;
 
 function toDate(moment: Moment): Date {
   // Read alone, a calendar day is midnight in Greenwich: the day before, anywhere to its west.
-  return new Date(typeof moment === 'string' && CALENDAR_DAY.test(moment) ? `${moment}T12:00:00` : moment);
+  return new Date(
+    typeof moment === 'string' && CALENDAR_DAY.test(moment) ? `${moment}T12:00:00` : moment
+  );
 }
 
-const dayNumber = (date: Date) => Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
+const dayNumber = (date: Date) =>
+  Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) / DAY_MS;
 
 /**
  * Hermes has Intl.DateTimeFormat, but no ranges, relative times or durations, so those are built
@@ -30,7 +33,9 @@ export function createFormats(locale: Locale, tag: string) {
   const time = formatter({ hour: 'numeric', minute: '2-digit' });
 
   const date = (moment: Moment) =>
-    toDate(moment).getFullYear() === new Date().getFullYear() ? dayAndMonth(moment) : fullDate(moment);
+    toDate(moment).getFullYear() === new Date().getFullYear()
+      ? dayAndMonth(moment)
+      : fullDate(moment);
 
   return {
     date,

@@ -11,4 +11,17 @@ import { summary } from './summary';
 import { transcripts } from './transcripts';
 import { tutor } from './tutor';
 
-export const uk = { auth, billing, chat, children, common, errors, notifications, settings, subjects, summary, transcripts, tutor };
+export const uk = {
+  auth,
+  billing,
+  chat,
+  children,
+  common,
+  errors,
+  notifications,
+  settings,
+  subjects,
+  summary,
+  transcripts,
+  tutor,
+};

@@ -1,0 +1,61 @@
+import type { Ukrainian } from '../ukrainian';
+
+export const common: Ukrainian<'common'> = {
+  back: 'Назад',
+  cancel: 'Скасувати',
+  close: 'Закрити',
+  delete: 'Видалити',
+  retry: 'Спробувати ще раз',
+  save: 'Зберегти',
+  signOut: 'Вийти',
+  decrease: 'Зменшити: {{label}}',
+  increase: 'Збільшити: {{label}}',
+  loading: 'Завантаження',
+  loadFailed: 'Не вдалося завантажити',
+  offline: { title: 'Немає інтернету', message: 'Надсилати можна буде, щойно з’явиться зв’язок.' },
+  notSaved: {
+    title: 'Чекаємо на інтернет',
+    message: 'Досить увімкнути Wi-Fi чи мобільні дані, і все завантажиться саме.',
+  },
+  crash: {
+    title: 'Щось пішло не так',
+    message: 'Усе збережене на місці. Варто відкрити цей екран ще раз.',
+  },
+  notFound: {
+    title: 'Тут нічого немає',
+    message: 'Це посилання нікуди не веде в Askling.',
+    home: 'На початок',
+  },
+  discard: {
+    title: 'Вийти без збереження?',
+    message: 'Введене ще не збережено.',
+    confirm: 'Не зберігати',
+    keep: 'Редагувати далі',
+  },
+  outcomes: {
+    solved_alone: 'Самостійно',
+    solved_with_hints: 'З підказками',
+    revealed: 'Відповідь відкрито',
+    abandoned: 'Не завершено',
+  },
+  subjects: {
+    mathematics: 'Математика',
+    english: 'Англійська мова',
+    biology: 'Біологія',
+    geography: 'Географія',
+    reading: 'Читання',
+    physics: 'Фізика',
+    chemistry: 'Хімія',
+    economics: 'Економіка',
+  },
+  time: {
+    today: 'сьогодні',
+    yesterday: 'учора',
+    daysAgo_one: '{{count}} день тому',
+    daysAgo_few: '{{count}} дні тому',
+    daysAgo_many: '{{count}} днів тому',
+    daysAgo_other: '{{count}} дня тому',
+    hours: '{{hours}}\u00A0год',
+    minutes: '{{minutes}}\u00A0хв',
+  },
+};
