@@ -1,0 +1,14 @@
+import type { Clock } from './clock.ts';
+import type { Database } from './db/database.ts';
+import type { Mailer } from './gateways/mail.ts';
+import type { Log } from './log.ts';
+import type { Settings } from './settings.ts';
+
+/** Everything outside the process. An entry point builds it and hands it to routes and jobs. */
+export type Deps = {
+  settings: Settings;
+  log: Log;
+  clock: Clock;
+  db: Database;
+  mailer: Mailer;
+};

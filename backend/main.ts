@@ -1,0 +1,34 @@
+import { createApp } from './app.ts';
+import { systemClock } from './clock.ts';
+import { openDatabase } from './db/database.ts';
+import type { Deps } from './deps.ts';
+import { createSmtpMailer, mailSettingsSchema } from './gateways/mail.ts';
+import { startJobs } from './jobs/scheduler.ts';
+import { JOBS } from './jobs/timetable.ts';
+import { listen } from './listen.ts';
+import { createLog } from './log.ts';
+import { parseSettings, readEnvironment, settingsSchema } from './settings.ts';
+import { runUntilSignalled } from './startup.ts';
+
+const requiredSettings = settingsSchema.extend(mailSettingsSchema.shape);
+
+await runUntilSignalled(async () => {
+  const environment = readEnvironment();
+  const settings = parseSettings(requiredSettings, environment);
+  const deps: Deps = {
+    settings,
+    log: createLog(),
+    clock: systemClock,
+    mailer: createSmtpMailer(settings),
+    db: await openDatabase(settings.DATABASE_URL),
+  };
+
+  const server = await listen(createApp(deps), settings);
+  const stopJobs = startJobs(deps, JOBS);
+  deps.log.info({ url: server.url }, 'listening');
+
+  return async () => {
+    await Promise.all([server.close(), stopJobs()]);
+    await deps.db.close();
+  };
+});
