@@ -41,7 +41,6 @@ export async function openSavedQueries(signInId: string): Promise<() => Promise<
     },
   });
 
-  queryClient.getQueryCache().clear();
   const [stopSaving, restored] = persistQueryClient({
     queryClient,
     persister,

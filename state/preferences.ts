@@ -9,11 +9,13 @@ type Preferences = {
   /** Null until somebody chooses, so that the app follows the device. */
   locale: Locale | null;
   familyCode: string | null;
+  /** The family that Facebook last led to, which shows whether a change of account worked. */
+  facebookFamilyId: string | null;
 };
 
 /** What belongs to the device, and so outlasts a sign-out. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ locale: null, familyCode: null }), {
+  persist((): Preferences => ({ locale: null, familyCode: null, facebookFamilyId: null }), {
     name: 'askling.preferences',
     storage: createJSONStorage(() => AsyncStorage),
     skipHydration: true,
@@ -32,4 +34,8 @@ export function chooseLocale(locale: Locale) {
 
 export function rememberFamilyCode(familyCode: string | null) {
   usePreferences.setState({ familyCode });
+}
+
+export function rememberFacebookFamily(facebookFamilyId: string) {
+  usePreferences.setState({ facebookFamilyId });
 }

@@ -3,7 +3,7 @@ import { Image } from 'expo-image';
 import { create } from 'zustand';
 
 import { api } from '@/lib/api';
-import { authHeaders, setCredentials } from '@/lib/api/transport';
+import { bearer, setCredentials } from '@/lib/api/transport';
 import { openSavedQueries } from '@/lib/query-client';
 import type { Services } from '@/lib/services';
 
@@ -21,20 +21,22 @@ type SignInState = {
 /** Who holds this device. A device has one sign-in at a time. */
 export const useSignIn = create<SignInState>(() => ({ person: null, endedFor: null }));
 
-let eraseSavedQueries: (() => Promise<void>) | undefined;
+let active: { token: string; eraseSavedQueries: () => Promise<void> } | undefined;
 
 async function activate(services: Services, { id, token, person }: StoredSignIn) {
-  eraseSavedQueries = await openSavedQueries(id);
+  active = { token, eraseSavedQueries: await openSavedQueries(id) };
   setCredentials({ token, onRejected: () => void forget(services, person.role) });
 }
 
 async function forget(services: Services, endedFor: SignInState['endedFor']) {
+  const ended = active;
+  active = undefined;
   setCredentials(null);
   useSignIn.setState({ person: null, endedFor });
   services.push.clear();
   await Promise.allSettled([
     services.secureStore.removeItem(STORE_KEY),
-    eraseSavedQueries?.(),
+    ended?.eraseSavedQueries(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
   ]);
@@ -62,11 +64,16 @@ export async function signIn(
   useSignIn.setState({ person, endedFor: null });
 }
 
+/** Has the server end a token, and the notifications that went to its device. */
+export function revoke(token: string) {
+  api.auth.signout.$post({}, { headers: bearer(token) }).catch(() => undefined);
+}
+
 /** Works offline too: the device forgets the token whether or not the server hears of it. */
 export async function signOut(services: Services) {
-  const headers = authHeaders();
+  const token = active?.token;
   await forget(services, null);
-  api.auth.signout.$post({}, { headers }).catch(() => undefined);
+  if (token) revoke(token);
 }
 
 /** For the child's screens. Null only in the moment between a sign-out and their closing. */

@@ -17,8 +17,10 @@ export function setCredentials(next: Credentials | null) {
   credentials = next;
 }
 
+export const bearer = (token: string) => ({ Authorization: `Bearer ${token}` });
+
 export function authHeaders(): Record<string, string> {
-  return credentials ? { Authorization: `Bearer ${credentials.token}` } : {};
+  return credentials ? bearer(credentials.token) : {};
 }
 
 async function exchange(url: string, init: RequestInit | undefined) {

@@ -1,0 +1,1 @@
+export { ChildSignInScreen as default } from '@/modules/auth/ui/ChildSignInScreen';

@@ -1,0 +1,1 @@
+export { ParentSignInScreen as default } from '@/modules/auth/ui/ParentSignInScreen';

@@ -1,0 +1,45 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { api, ApiError, unwrap } from '@/lib/api';
+import { bearer } from '@/lib/api/transport';
+import { useServices } from '@/lib/services';
+import { rememberFacebookFamily, usePreferences } from '@/state/preferences';
+import { revoke } from '@/state/sign-in';
+
+import { useParentSignIn } from './useParentSignIn';
+
+/**
+ * Facebook has no dependable account chooser. When a parent asks for another account and gets the
+ * last one back, the sign-in is held until they keep or drop it.
+ */
+export function useFacebookSignIn() {
+  const { facebook } = useServices();
+  const { defaults, enter } = useParentSignIn();
+
+  const attempt = useMutation({
+    gcTime: 0,
+    mutationFn: async (options: { anotherAccount: boolean }) => {
+      const login = await facebook.signIn(options);
+      if (login.status === 'cancelled') return null;
+      if (login.status === 'failed')
+        throw new ApiError('unavailable', { reason: 'facebook_refused' });
+
+      const json = { accessToken: login.accessToken, ...defaults() };
+      const { token } = await unwrap(api.auth.facebook.$post({ json }));
+      const family = await unwrap(api.family.$get({}, { headers: bearer(token) }));
+      if (options.anotherAccount && family.id === usePreferences.getState().facebookFamilyId) {
+        return { heldToken: token };
+      }
+      rememberFacebookFamily(family.id);
+      await enter(token);
+      return null;
+    },
+  });
+
+  const settle = (action: (token: string) => unknown) => () => {
+    if (attempt.data) action(attempt.data.heldToken);
+    attempt.reset();
+  };
+
+  return { attempt, sameAccount: Boolean(attempt.data), keep: settle(enter), drop: settle(revoke) };
+}

@@ -1,0 +1,85 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { TutorFace } from '@/components/art/TutorFace';
+import { ErrorNotice } from '@/components/feedback/ErrorNotice';
+import { Button } from '@/components/forms/Button';
+import { IconDisc } from '@/components/layout/IconDisc';
+import { Text } from '@/components/Text';
+import { legalPageUrl } from '@/lib/api';
+import { useLocale } from '@/lib/i18n';
+import { useServices } from '@/lib/services';
+import { makeStyles } from '@/lib/theme';
+import { showToast } from '@/state/toast';
+
+import { useConsent } from '../data/useConsent';
+import { useFamily } from '../data/useFamily';
+import { useSignOut } from '../data/useSignOut';
+import { AuthScaffold } from './AuthScaffold';
+import { NewFamilyCode } from './NewFamilyCode';
+
+const FACTS = [
+  { key: 'stored', icon: 'lock', tone: 'green' },
+  { key: 'model', icon: 'cpu', tone: 'blue' },
+  { key: 'control', icon: 'sliders', tone: 'violet' },
+] as const;
+
+export function ConsentScreen() {
+  const styles = useStyles();
+  const { t } = useTranslation(['auth', 'common']);
+  const { links } = useServices();
+  const locale = useLocale();
+  const family = useFamily().data;
+  const consent = useConsent();
+  const signOut = useSignOut();
+
+  const openPrivacyNotice = async () => {
+    const { status } = await links.openPage(legalPageUrl('privacy', locale));
+    if (status === 'failed') showToast(t('consent.privacyFailed'), 'error');
+  };
+
+  return (
+    <AuthScaffold
+      picture={<TutorFace size={64} mood="happy" />}
+      title={t('consent.title')}
+      subtitle={t('consent.subtitle')}
+    >
+      {family && <NewFamilyCode code={family.familyCode} />}
+      {FACTS.map(({ key, ...disc }) => (
+        <View key={key} style={styles.fact}>
+          <IconDisc {...disc} size={40} soft />
+          <View style={styles.texts}>
+            <Text role="heading" variant="strong">
+              {t(`consent.${key}.title`)}
+            </Text>
+            <Text variant="secondary" color="muted">
+              {t(`consent.${key}.text`)}
+            </Text>
+          </View>
+        </View>
+      ))}
+      <Button
+        compact
+        variant="outline"
+        icon="external-link"
+        label={t('consent.privacy')}
+        onPress={openPrivacyNotice}
+      />
+      <Text variant="secondary" color="muted" center>
+        {t('consent.declaration')}
+      </Text>
+      <ErrorNotice error={consent.error} />
+      <Button
+        label={t('consent.agree')}
+        busy={consent.isPending}
+        onPress={() => consent.mutate()}
+      />
+      <Button compact variant="plain" tone="grey" label={t('common:signOut')} onPress={signOut} />
+    </AuthScaffold>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  fact: { flexDirection: 'row', gap: space.md },
+  texts: { flex: 1 },
+}));

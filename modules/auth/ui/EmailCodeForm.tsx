@@ -1,0 +1,32 @@
+import { useState, type ReactNode } from 'react';
+
+import type { EmailProof } from '../data/useEmailSignIn';
+import { AddressStep } from './AddressStep';
+import { CodeStep } from './CodeStep';
+
+type Props = {
+  submitLabel: string;
+  /** Its rejection is shown beside the code. */
+  onVerify: (proof: EmailProof) => Promise<unknown>;
+  initialEmail?: string;
+  /** Offered under the address, until a code is sent. */
+  alternative?: ReactNode;
+};
+
+/** Proves that an address is the parent's own: asks for it, mails a code, and asks for that. */
+export function EmailCodeForm({ initialEmail = '', alternative, ...codeStep }: Props) {
+  const [{ email, sent }, setProgress] = useState({ email: initialEmail, sent: false });
+
+  return sent ? (
+    <CodeStep
+      {...codeStep}
+      email={email}
+      onChangeAddress={() => setProgress({ email, sent: false })}
+    />
+  ) : (
+    <>
+      <AddressStep initialEmail={email} onSent={(to) => setProgress({ email: to, sent: true })} />
+      {alternative}
+    </>
+  );
+}
