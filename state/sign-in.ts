@@ -55,12 +55,13 @@ export async function signIn(
   services: Services,
   token: string,
   person: Person,
-  preload?: () => Promise<void>
+  preload?: () => Promise<unknown>
 ) {
   const stored = { id: randomUUID(), token, person };
   await services.secureStore.setItem(STORE_KEY, JSON.stringify(stored));
   await activate(services, stored);
-  await preload?.();
+  // What fails to load here is asked for again by the screens.
+  await preload?.().catch(() => undefined);
   useSignIn.setState({ person, endedFor: null });
 }
 

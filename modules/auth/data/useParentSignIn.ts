@@ -16,6 +16,8 @@ export function useParentSignIn() {
     defaults: () => ({ locale, timezone: getCalendars()[0].timeZone ?? 'UTC' }),
     // The family is loaded first, since it decides between the consent screen and the dashboard.
     enter: (token: string) =>
-      signIn(services, token, { role: 'parent' }, () => queryClient.prefetchQuery(familyQuery)),
+      signIn(services, token, { role: 'parent' }, () =>
+        queryClient.query({ ...familyQuery, networkMode: 'always' })
+      ),
   };
 }
