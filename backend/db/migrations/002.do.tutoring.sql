@@ -60,6 +60,7 @@ CREATE TABLE IF NOT EXISTS messages (
   safety ENUM('ok', 'unsafe', 'self_harm', 'abuse') NOT NULL DEFAULT 'ok',
   language CHAR(2) NOT NULL,
   hintLevel INT,
+  suggestedHintLevel INT NOT NULL DEFAULT 0,
   solution JSON,
   createdAt DATETIME(3) NOT NULL,
   PRIMARY KEY (sessionId, position),
