@@ -3,6 +3,7 @@ import { billing } from './billing';
 import { chat } from './chat';
 import { children } from './children';
 import { common } from './common';
+import { dashboard } from './dashboard';
 import { errors } from './errors';
 import { notifications } from './notifications';
 import { settings } from './settings';
@@ -17,6 +18,7 @@ export const en = {
   chat,
   children,
   common,
+  dashboard,
   errors,
   notifications,
   settings,

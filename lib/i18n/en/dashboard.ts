@@ -1,0 +1,8 @@
+export const dashboard = {
+  children: 'Children',
+  childrenWithAlerts_one: 'Children, {{count}} safety alert',
+  childrenWithAlerts_other: 'Children, {{count}} safety alerts',
+  sessions: 'Sessions',
+  summary: 'Summary',
+  settings: 'Settings',
+} as const;

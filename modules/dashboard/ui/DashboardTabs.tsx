@@ -1,0 +1,43 @@
+import { Tabs } from 'expo-router/js-tabs';
+import { useTranslation } from 'react-i18next';
+import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '@/components/Icon';
+import { useIsTablet } from '@/lib/theme';
+import { useAlerts } from '@/modules/transcripts/data/useAlerts';
+
+import { TabBar } from './TabBar';
+
+const tab = (title: string, icon: IconName) => ({
+  title,
+  tabBarIcon: ({ focused, size }: { focused: boolean; size: number }) => (
+    <Icon name={icon} size={size} color={focused ? 'green' : 'muted'} />
+  ),
+});
+
+export function DashboardTabs() {
+  const { t } = useTranslation('dashboard');
+  const rail = useIsTablet();
+  const insets = useSafeAreaInsets();
+  const count = useAlerts().data?.length ?? 0;
+  const alertBadge = count > 0 && {
+    tabBarBadge: count,
+    tabBarAccessibilityLabel: t('childrenWithAlerts', { count }),
+  };
+
+  return (
+    // The bar keeps its own edge clear, so the screens must not do it again.
+    <SafeAreaInsetsContext value={{ ...insets, [rail ? 'left' : 'bottom']: 0 }}>
+      <Tabs
+        backBehavior="history"
+        screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
+        tabBar={(props) => <TabBar {...props} insets={insets} rail={rail} />}
+      >
+        <Tabs.Screen name="index" options={{ ...tab(t('children'), 'users'), ...alertBadge }} />
+        <Tabs.Screen name="sessions" options={tab(t('sessions'), 'message-circle')} />
+        <Tabs.Screen name="summary" options={tab(t('summary'), 'pie-chart')} />
+        <Tabs.Screen name="settings" options={tab(t('settings'), 'settings')} />
+      </Tabs>
+    </SafeAreaInsetsContext>
+  );
+}
