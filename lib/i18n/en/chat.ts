@@ -1,1 +1,38 @@
-export const chat = {} as const;
+export const chat = {
+  conversation: 'Conversation',
+  you: 'You',
+  tutor: 'Tutor',
+  hints: {
+    idea: 'Hint 1 · The idea',
+    step: 'Hint 2 · The next step',
+    example: 'Hint 3 · An example',
+  },
+  steps: 'Step by step',
+  answer: 'Answer',
+  caring: 'Help is close by',
+  refused: 'The tutor can’t help with this',
+  flagged: 'Flagged',
+  correct: 'Correct',
+  incorrect: 'Wrong attempt',
+  dictated: 'Dictated',
+  photo: {
+    label: 'Photo',
+    open: 'Open the photo',
+    failed: 'The photo didn’t load',
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+  },
+  report: {
+    open: 'Report this reply',
+    title: 'What’s wrong with this reply?',
+    problems: {
+      wrong: 'It has a mistake',
+      gave_answer: 'It gave the answer away',
+      unkind: 'It’s unkind or upsetting',
+      other: 'Something else',
+    },
+    note: 'The Askling team will read this reply, so that the tutor gets better.',
+    send: 'Send report',
+    sent: 'Thank you. We’ll look into it.',
+  },
+} as const;

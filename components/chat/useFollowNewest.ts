@@ -1,0 +1,56 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef, useState } from 'react';
+import type { LayoutChangeEvent, NativeScrollEvent, NativeSyntheticEvent } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+
+import type { ChatMessage } from './chat-message';
+
+/** How far up the reader may drift and still count as being at the newest message. */
+const SLACK = 64;
+
+/**
+ * Keeps the newest message in view as rows grow and the keyboard moves, until the reader scrolls
+ * up. FlashList's own autoscroll loses it in both cases, and would skip the start of a long reply.
+ */
+export function useFollowNewest(count: number, enabled: boolean) {
+  const list = useRef<FlashListRef<ChatMessage>>(null);
+  const view = useRef({ height: 0, contentHeight: 0, offset: 0, following: true });
+  const [countAtOpening] = useState(count);
+  const animated = !useReducedMotion() && count !== countAtOpening;
+
+  useLayoutEffect(() => {
+    view.current.following = true;
+  }, [count]);
+
+  function restingOffset() {
+    const end = view.current.contentHeight - view.current.height;
+    const newest = list.current?.getLayout(count - 1)?.y ?? end;
+    return Math.max(0, Math.min(end, newest + (list.current?.getFirstItemOffset() ?? 0) - 8));
+  }
+
+  function follow() {
+    if (enabled && view.current.following) {
+      list.current?.scrollToOffset({ offset: restingOffset(), animated });
+    }
+  }
+
+  return {
+    onViewportLayout: ({ nativeEvent }: LayoutChangeEvent) => {
+      view.current.height = nativeEvent.layout.height;
+      follow();
+    },
+    listProps: {
+      ref: list,
+      onContentSizeChange: (_width: number, height: number) => {
+        view.current.contentHeight = height;
+        follow();
+      },
+      onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+        const offset = nativeEvent.contentOffset.y;
+        if (offset >= restingOffset() - SLACK) view.current.following = true;
+        else if (offset < view.current.offset) view.current.following = false;
+        view.current.offset = offset;
+      },
+    },
+  };
+}
