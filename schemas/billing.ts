@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { familySchema } from './family.ts';
 import { platformSchema } from './notifications.ts';
 
 export const receiptSchema = z.object({
@@ -7,3 +8,8 @@ export const receiptSchema = z.object({
   receipt: z.string().trim().min(1).max(20_000),
 });
 export type Receipt = z.infer<typeof receiptSchema>;
+
+export const subscriptionSchema = familySchema.pick({
+  subscriptionStatus: true,
+  subscriptionExpiresAt: true,
+});

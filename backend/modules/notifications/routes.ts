@@ -1,0 +1,18 @@
+import { Hono } from 'hono';
+import { deviceSchema } from '../../../schemas/notifications.ts';
+import type { Deps } from '../../deps.ts';
+import { parentOnly } from '../../middleware/signed-in.ts';
+import { valid } from '../../middleware/valid.ts';
+
+export const deviceRoutes = (deps: Deps) =>
+  new Hono().put('/devices', parentOnly(deps), valid('json', deviceSchema), async (c) => {
+    const { platform, token } = c.req.valid('json');
+    // REPLACE drops both this sign-in's last token and this token's last owner. Two at once can
+    // deadlock, and a transaction is tried again.
+    await deps.db.transaction((tx) =>
+      tx.run('REPLACE INTO devices (signInHash, platform, token) VALUES (?)', [
+        [c.get('tokenHash'), platform, token],
+      ])
+    );
+    return c.json({});
+  });
