@@ -7,6 +7,10 @@ import { bodySize } from './middleware/body-size.ts';
 import { errorReply } from './middleware/error-reply.ts';
 import { noStore } from './middleware/no-store.ts';
 import { requestLog } from './middleware/request-log.ts';
+import { authRoutes } from './modules/auth/routes.ts';
+import { childrenRoutes } from './modules/children/routes.ts';
+import { familyRoutes } from './modules/family/routes.ts';
+import { subjectRoutes } from './modules/subjects/routes.ts';
 
 export const createApp = (deps: Deps) =>
   new Hono()
@@ -16,6 +20,10 @@ export const createApp = (deps: Deps) =>
     .get('/health', async (c) => {
       await deps.db.one('SELECT 1');
       return c.json({ status: 'ok' });
-    });
+    })
+    .route('/', authRoutes(deps))
+    .route('/', familyRoutes(deps))
+    .route('/', childrenRoutes(deps))
+    .route('/', subjectRoutes(deps));
 
 export type AppType = ReturnType<typeof createApp>;

@@ -1,6 +1,8 @@
 import type { Clock } from './clock.ts';
 import type { Database } from './db/database.ts';
+import type { Facebook } from './gateways/facebook.ts';
 import type { Mailer } from './gateways/mail.ts';
+import type { PhotoStore } from './gateways/photo-folder.ts';
 import type { Log } from './log.ts';
 import type { Settings } from './settings.ts';
 
@@ -11,4 +13,6 @@ export type Deps = {
   clock: Clock;
   db: Database;
   mailer: Mailer;
+  photos: PhotoStore;
+  facebook?: Facebook;
 };

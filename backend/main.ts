@@ -2,12 +2,19 @@ import { createApp } from './app.ts';
 import { systemClock } from './clock.ts';
 import { openDatabase } from './db/database.ts';
 import type { Deps } from './deps.ts';
+import { createFacebookGraph, facebookSettingsSchema } from './gateways/facebook.ts';
 import { createSmtpMailer, mailSettingsSchema } from './gateways/mail.ts';
+import { createPhotoFolder } from './gateways/photo-folder.ts';
 import { startJobs } from './jobs/scheduler.ts';
 import { JOBS } from './jobs/timetable.ts';
 import { listen } from './listen.ts';
 import { createLog } from './log.ts';
-import { parseSettings, readEnvironment, settingsSchema } from './settings.ts';
+import {
+  parseOptionalSettings,
+  parseSettings,
+  readEnvironment,
+  settingsSchema,
+} from './settings.ts';
 import { runUntilSignalled } from './startup.ts';
 
 const requiredSettings = settingsSchema.extend(mailSettingsSchema.shape);
@@ -15,11 +22,14 @@ const requiredSettings = settingsSchema.extend(mailSettingsSchema.shape);
 await runUntilSignalled(async () => {
   const environment = readEnvironment();
   const settings = parseSettings(requiredSettings, environment);
+  const facebookSettings = parseOptionalSettings(facebookSettingsSchema, environment);
   const deps: Deps = {
     settings,
     log: createLog(),
     clock: systemClock,
     mailer: createSmtpMailer(settings),
+    photos: createPhotoFolder(settings.MEDIA_DIR),
+    facebook: facebookSettings && createFacebookGraph(facebookSettings, systemClock),
     db: await openDatabase(settings.DATABASE_URL),
   };
 

@@ -48,6 +48,7 @@ export const settingsSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: wholeNumberSetting(0, 65_535).default(8787),
   TRUSTED_PROXIES: wholeNumberSetting(0, 10).default(0),
+  SIGN_IN_MAILS_PER_CLIENT: wholeNumberSetting(1, 1_000_000).default(300),
   MODEL_TIMEOUT_MS: wholeNumberSetting(1, 3_600_000).default(30_000),
   SUPPORT_EMAIL: z.email('the address that receives support requests'),
 });

@@ -54,6 +54,7 @@ const deviceDefaults = { locale: localeSchema, timezone: timezoneSchema };
 
 export const emailStartSchema = z.object({ email: emailSchema, locale: localeSchema });
 export const emailProofSchema = z.object({ email: emailSchema, code: emailCodeSchema });
+export type EmailProof = z.infer<typeof emailProofSchema>;
 export const emailVerifySchema = emailProofSchema.extend(deviceDefaults);
 export const facebookSignInSchema = z.object({
   accessToken: z.string().min(1).max(4096),
@@ -62,3 +63,4 @@ export const facebookSignInSchema = z.object({
 
 export const childLookupSchema = z.object({ familyCode: familyCodeSchema });
 export const childSignInSchema = childLookupSchema.extend({ childId: idSchema, pin: pinSchema });
+export type ChildSignIn = z.infer<typeof childSignInSchema>;

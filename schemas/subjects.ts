@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, requiredText } from './fields.ts';
+import type { Locale } from './languages.ts';
 import { MAX_SUBJECT_LENGTH } from './limits.ts';
 
 export const SUBJECT_KEYS = [
@@ -13,6 +14,30 @@ export const SUBJECT_KEYS = [
   'economics',
 ] as const;
 export type SubjectKey = (typeof SUBJECT_KEYS)[number];
+
+/** For screens and notifications, and so that a family can't add one of these a second time. */
+export const SUBJECT_NAMES: Record<Locale, Record<SubjectKey, string>> = {
+  en: {
+    mathematics: 'Mathematics',
+    english: 'English Language',
+    biology: 'Biology',
+    geography: 'Geography',
+    reading: 'Reading',
+    physics: 'Physics',
+    chemistry: 'Chemistry',
+    economics: 'Economics',
+  },
+  uk: {
+    mathematics: 'Математика',
+    english: 'Англійська мова',
+    biology: 'Біологія',
+    geography: 'Географія',
+    reading: 'Читання',
+    physics: 'Фізика',
+    chemistry: 'Хімія',
+    economics: 'Економіка',
+  },
+};
 
 export const newSubjectSchema = z.object({
   name: requiredText(MAX_SUBJECT_LENGTH, 'subject_too_long'),

@@ -3,10 +3,12 @@ import { cors } from 'hono/cors';
 import { createApp } from '../../backend/app.ts';
 import { openDatabase } from '../../backend/db/database.ts';
 import type { Deps } from '../../backend/deps.ts';
+import { createPhotoFolder } from '../../backend/gateways/photo-folder.ts';
 import { listen } from '../../backend/listen.ts';
 import { createLog } from '../../backend/log.ts';
 import { parseSettings, settingsSchema, type Environment } from '../../backend/settings.ts';
 import { createDatabase } from './databases.ts';
+import { facebookAccounts } from './facebook.ts';
 import { createMailbox } from './mailbox.ts';
 import { createMovableClock } from './movable-clock.ts';
 
@@ -27,6 +29,8 @@ export async function startDevBackend(environment: Environment, overrides: Parti
     log: createLog().child({}, { level: 'silent' }),
     clock: standIns.clock,
     mailer: standIns.mailbox,
+    photos: createPhotoFolder(settings.MEDIA_DIR),
+    facebook: facebookAccounts,
     db: await openDatabase(settings.DATABASE_URL),
     ...overrides,
   };

@@ -3,6 +3,8 @@ CREATE TABLE IF NOT EXISTS photos (
   imageKey CHAR(36) PRIMARY KEY,
   childId CHAR(36),
   sent BOOLEAN NOT NULL DEFAULT FALSE,
+  -- When a turn last set out to send it.
+  heldAt DATETIME(3),
   createdAt DATETIME(3) NOT NULL,
   INDEX unsent (sent, createdAt),
   FOREIGN KEY (childId) REFERENCES children (id) ON DELETE SET NULL

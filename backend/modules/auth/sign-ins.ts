@@ -5,11 +5,13 @@ import type { Sql } from '../../db/database.ts';
 /** Whom a bearer token stands for. A parent's sign-in has no child. */
 export type SignIn = { tokenHash: string; familyId: string; childId: string | null };
 
+export type Viewer = Omit<SignIn, 'tokenHash'>;
+
 const LIFETIME = 180 * DAY;
 
 export const hashToken = (token: string) => hash('sha256', token);
 
-export async function createSignIn(sql: Sql, owner: Omit<SignIn, 'tokenHash'>, now: Date) {
+export async function createSignIn(sql: Sql, owner: Viewer, now: Date) {
   const token = randomBytes(32).toString('base64url');
   await sql.run('INSERT INTO sign_ins (tokenHash, familyId, childId, expiresAt) VALUES (?)', [
     [hashToken(token), owner.familyId, owner.childId, after(now, LIFETIME)],

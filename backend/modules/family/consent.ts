@@ -1,0 +1,16 @@
+import type { Sql } from '../../db/database.ts';
+
+/** Raise it when what is stored, or who receives it, changes: every parent is then asked again. */
+const CONSENT_VERSION = 1;
+
+export const hasConsented = ({ consentVersion }: { consentVersion: number | null }) =>
+  (consentVersion ?? 0) >= CONSENT_VERSION;
+
+/** Agreeing to one version twice keeps the first time. */
+export async function recordConsent(sql: Sql, familyId: string, now: Date) {
+  await sql.run(
+    `UPDATE families SET consentVersion = ?, consentedAt = ?
+     WHERE id = ? AND COALESCE(consentVersion, 0) < ?`,
+    [CONSENT_VERSION, now, familyId, CONSENT_VERSION]
+  );
+}
