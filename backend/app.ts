@@ -11,6 +11,8 @@ import { authRoutes } from './modules/auth/routes.ts';
 import { childrenRoutes } from './modules/children/routes.ts';
 import { familyRoutes } from './modules/family/routes.ts';
 import { subjectRoutes } from './modules/subjects/routes.ts';
+import { billingRoutes } from './modules/billing/routes.ts';
+import { deviceRoutes } from './modules/notifications/routes.ts';
 
 export const createApp = (deps: Deps) =>
   new Hono()
@@ -24,6 +26,8 @@ export const createApp = (deps: Deps) =>
     .route('/', authRoutes(deps))
     .route('/', familyRoutes(deps))
     .route('/', childrenRoutes(deps))
-    .route('/', subjectRoutes(deps));
+    .route('/', subjectRoutes(deps))
+    .route('/', billingRoutes(deps))
+    .route('/', deviceRoutes(deps));
 
 export type AppType = ReturnType<typeof createApp>;

@@ -3,6 +3,8 @@ import type { Database } from './db/database.ts';
 import type { Facebook } from './gateways/facebook.ts';
 import type { Mailer } from './gateways/mail.ts';
 import type { PhotoStore } from './gateways/photo-folder.ts';
+import type { PushChannels } from './gateways/push/channel.ts';
+import type { Stores } from './gateways/stores/store.ts';
 import type { Log } from './log.ts';
 import type { Settings } from './settings.ts';
 
@@ -13,6 +15,8 @@ export type Deps = {
   clock: Clock;
   db: Database;
   mailer: Mailer;
+  stores: Stores;
+  push: PushChannels;
   photos: PhotoStore;
   facebook?: Facebook;
 };

@@ -5,6 +5,8 @@ import type { Deps } from './deps.ts';
 import { createFacebookGraph, facebookSettingsSchema } from './gateways/facebook.ts';
 import { createSmtpMailer, mailSettingsSchema } from './gateways/mail.ts';
 import { createPhotoFolder } from './gateways/photo-folder.ts';
+import { createPushChannels } from './gateways/push/index.ts';
+import { createStores } from './gateways/stores/index.ts';
 import { startJobs } from './jobs/scheduler.ts';
 import { JOBS } from './jobs/timetable.ts';
 import { listen } from './listen.ts';
@@ -30,6 +32,8 @@ await runUntilSignalled(async () => {
     mailer: createSmtpMailer(settings),
     photos: createPhotoFolder(settings.MEDIA_DIR),
     facebook: facebookSettings && createFacebookGraph(facebookSettings, systemClock),
+    stores: createStores(environment, systemClock),
+    push: createPushChannels(environment, systemClock),
     db: await openDatabase(settings.DATABASE_URL),
   };
 

@@ -35,7 +35,10 @@ function claim<Row extends Claim>({ db, clock }: Deps, table: Table) {
  * A job that hands each due row to `work`, which deletes it or sets its next `dueAt`. No connection
  * is held meanwhile, and rows that fall due are taken up while slow ones are still under way.
  */
-export function forDueRows<Row>(table: Table, work: (deps: Deps, row: Row & Claim) => Promise<void>) {
+export function forDueRows<Row>(
+  table: Table,
+  work: (deps: Deps, row: Row & Claim) => Promise<void>
+) {
   return async (deps: Deps, stopping?: AbortSignal) => {
     const underWay = new Set<Promise<void>>();
     const hasRoom = () => underWay.size + BATCH <= MAX_UNDER_WAY;

@@ -1,5 +1,14 @@
-import { MINUTE } from '../clock.ts';
+import { MINUTE, SECOND } from '../clock.ts';
+import { recheckPurchases } from '../modules/billing/recheck.ts';
+import { deliverNotifications } from '../modules/notifications/deliver.ts';
+import { reportLapses } from '../modules/notifications/inactivity.ts';
 import { forgetExpired } from './forget-expired.ts';
 import type { Job } from './scheduler.ts';
 
-export const JOBS: Job[] = [{ name: 'forget expired', everyMs: 10 * MINUTE, run: forgetExpired }];
+export const JOBS: Job[] = [
+  { name: 'forget expired', everyMs: 10 * MINUTE, run: forgetExpired },
+  { name: 're-check purchases', everyMs: 5 * SECOND, run: recheckPurchases },
+  { name: 'report lapses', everyMs: MINUTE, run: reportLapses },
+  // Last, so that one pass through this list also sends what the others put in the outbox.
+  { name: 'deliver notifications', everyMs: SECOND, run: deliverNotifications },
+];

@@ -11,6 +11,8 @@ import { createDatabase } from './databases.ts';
 import { facebookAccounts } from './facebook.ts';
 import { createMailbox } from './mailbox.ts';
 import { createMovableClock } from './movable-clock.ts';
+import { createPushRelay } from './push-relay.ts';
+import { createSandboxStore } from './sandbox-store.ts';
 
 // Only pages on this machine may call the dev backend: its routes hand out sign-in codes.
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -20,8 +22,11 @@ export async function startDevBackend(environment: Environment, overrides: Parti
   const settings = parseSettings(settingsSchema, environment);
   await createDatabase(settings.DATABASE_URL);
 
+  const clock = createMovableClock();
   const standIns = {
-    clock: createMovableClock(),
+    clock,
+    store: createSandboxStore(clock),
+    pushRelay: createPushRelay(),
     mailbox: createMailbox(),
   };
   const deps: Deps = {
@@ -31,6 +36,8 @@ export async function startDevBackend(environment: Environment, overrides: Parti
     mailer: standIns.mailbox,
     photos: createPhotoFolder(settings.MEDIA_DIR),
     facebook: facebookAccounts,
+    stores: standIns.store.stores,
+    push: standIns.pushRelay.channels,
     db: await openDatabase(settings.DATABASE_URL),
     ...overrides,
   };
@@ -39,6 +46,9 @@ export async function startDevBackend(environment: Environment, overrides: Parti
   const devApp = new Hono()
     .use(cors({ origin: (origin) => (LOCAL_ORIGIN.test(origin) ? origin : null), maxAge: 600 }))
     .get('/dev/mail', (c) => c.json({ mail: standIns.mailbox.received.toReversed() }))
+    .get('/dev/push/:token', (c) =>
+      c.json({ notifications: standIns.pushRelay.drain(c.req.param('token')) })
+    )
     .all('*', (c) => app.fetch(c.req.raw, c.env));
   const server = await listen(devApp, settings);
 

@@ -2,7 +2,19 @@ import type { Device } from '../../../schemas/notifications.ts';
 import type { Deps } from '../../deps.ts';
 import type { Push, PushResult } from '../../gateways/push/channel.ts';
 
-async function send({ push: channels, log }: Deps, device: Device, push: Push): Promise<PushResult> {
+/** Stands for the parent's mailbox among the devices. No device token holds this character. */
+export const BY_MAIL = '@';
+
+export const recordAnswer = ({ db }: Deps, id: string, token: string, accepted: boolean) =>
+  db.run('INSERT IGNORE INTO deliveries (notificationId, token, accepted) VALUES (?)', [
+    [id, token, accepted],
+  ]);
+
+async function send(
+  { push: channels, log }: Deps,
+  device: Device,
+  push: Push
+): Promise<PushResult> {
   const channel = channels[device.platform];
   if (!channel) return { status: 'refused', reason: 'not set up' };
   const about = { notificationId: push.id, platform: device.platform };
@@ -21,9 +33,7 @@ async function pushToDevice(deps: Deps, device: Device, push: Push) {
   if (result.status === 'dead') {
     await deps.db.run('DELETE FROM devices WHERE token = ?', [device.token]);
   } else if (result.status !== 'retry') {
-    await deps.db.run('INSERT IGNORE INTO deliveries (notificationId, token, accepted) VALUES (?)', [
-      [push.id, device.token, result.status === 'accepted'],
-    ]);
+    await recordAnswer(deps, push.id, device.token, result.status === 'accepted');
   }
   return result;
 }
@@ -33,21 +43,23 @@ async function pushToDevice(deps: Deps, device: Device, push: Push) {
  * `waits` has an entry for each that is worth another try: the pause that its service asks for.
  */
 export async function pushToDevices(deps: Deps, familyId: string, push: Push) {
-  const devices = await deps.db.all<Device & { earlier: 'accepted' | 'refused' | null }>(
-    `SELECT d.platform, d.token,
-       CASE sent.accepted WHEN TRUE THEN 'accepted' WHEN FALSE THEN 'refused' END AS earlier
-     FROM sign_ins s
-     JOIN devices d ON d.signInHash = s.tokenHash
-     LEFT JOIN deliveries sent ON sent.notificationId = ? AND sent.token = d.token
-     WHERE s.familyId = ? AND s.expiresAt > ?`,
-    [push.id, familyId, deps.clock.now()]
+  const devices = await deps.db.all<Device>(
+    `SELECT platform, token FROM sign_ins JOIN devices ON signInHash = tokenHash
+     WHERE familyId = ? AND expiresAt > ?`,
+    [familyId, deps.clock.now()]
+  );
+  const earlier = await deps.db.all<{ token: string; accepted: boolean }>(
+    'SELECT token, accepted FROM deliveries WHERE notificationId = ?',
+    [push.id]
   );
   const results = await Promise.all(
-    devices.filter(({ earlier }) => !earlier).map((device) => pushToDevice(deps, device, push))
+    devices
+      .filter((device) => !earlier.some(({ token }) => token === device.token))
+      .map((device) => pushToDevice(deps, device, push))
   );
   return {
     isReached:
-      devices.some(({ earlier }) => earlier === 'accepted') ||
+      earlier.some(({ accepted }) => accepted) ||
       results.some(({ status }) => status === 'accepted'),
     waits: results.flatMap((result) => (result.status === 'retry' ? result.waitMs : [])),
   };
