@@ -10,7 +10,7 @@ import type { Services } from '@/lib/services';
 type Person = { role: 'parent' } | { role: 'child'; id: string; name: string };
 type StoredSignIn = { id: string; token: string; person: Person };
 
-const STORE_KEY = 'askling.sign-in';
+export const SIGN_IN_KEY = 'askling.sign-in';
 
 type SignInState = {
   person: Person | null;
@@ -35,7 +35,7 @@ async function forget(services: Services, endedFor: SignInState['endedFor']) {
   useSignIn.setState({ person: null, endedFor });
   services.push.clear();
   await Promise.allSettled([
-    services.secureStore.removeItem(STORE_KEY),
+    services.secureStore.removeItem(SIGN_IN_KEY),
     ended?.eraseSavedQueries(),
     Image.clearMemoryCache(),
     Image.clearDiskCache(),
@@ -43,7 +43,7 @@ async function forget(services: Services, endedFor: SignInState['endedFor']) {
 }
 
 export async function restoreSignIn(services: Services) {
-  const saved = await services.secureStore.getItem(STORE_KEY);
+  const saved = await services.secureStore.getItem(SIGN_IN_KEY);
   if (!saved) return;
   const stored = JSON.parse(saved) as StoredSignIn;
   await activate(services, stored);
@@ -58,7 +58,7 @@ export async function signIn(
   preload?: () => Promise<unknown>
 ) {
   const stored = { id: randomUUID(), token, person };
-  await services.secureStore.setItem(STORE_KEY, JSON.stringify(stored));
+  await services.secureStore.setItem(SIGN_IN_KEY, JSON.stringify(stored));
   await activate(services, stored);
   // What fails to load here is asked for again by the screens.
   await preload?.().catch(() => undefined);

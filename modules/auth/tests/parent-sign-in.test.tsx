@@ -1,0 +1,90 @@
+import { expect, jest, test } from '@jest/globals';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import { rememberFacebookFamily } from '@/state/preferences';
+import { FAMILY, refusal, renderApp } from '@/tests/app/render-app';
+
+const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+
+const replies = {
+  'POST /auth/email/start': {},
+  'POST /auth/email/verify': { token: 'new-token' },
+  'POST /auth/facebook': { token: 'new-token' },
+  'GET /family': { ...FAMILY, consented: false },
+};
+
+async function askForCode(extraReplies = {}) {
+  const app = await renderApp('/sign-in/parent', { replies: { ...replies, ...extraReplies } });
+  await type('E-mail', ' Olena@Askling.test ');
+  await press('Send code');
+  return app;
+}
+
+test('Welcome switches to Ukrainian', async () => {
+  await renderApp('/');
+  await fireEvent.press(await screen.findByRole('radio', { name: 'Українська' }));
+  await press('Я мама чи тато');
+  expect(await screen.findByRole('heading', { name: 'Вхід для батьків' })).toBeOnTheScreen();
+});
+
+test('a pasted code signs a new parent in, who then sees the family code', async () => {
+  const { sent } = await askForCode();
+  await type('6-digit code', 'Your Askling code is 123 456.');
+
+  expect(await screen.findByText(FAMILY.familyCode)).toBeOnTheScreen();
+  expect(sent('POST /auth/email/verify')).toMatchObject([
+    { body: { email: 'olena@askling.test', code: '123456', locale: 'en' } },
+  ]);
+  expect(sent('GET /family')[0].authorization).toBe('Bearer new-token');
+});
+
+test('a wrong code is named, and a new one can be sent after a pause', async () => {
+  const { sent } = await askForCode({ 'POST /auth/email/verify': refusal('wrong_code') });
+  await type('6-digit code', '000000');
+  expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /New code in/ })).toBeDisabled();
+
+  await act(() => jest.advanceTimersByTime(30_000));
+  await press('Send a new code');
+  await waitFor(() => expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(''));
+  expect(sent('POST /auth/email/start')).toHaveLength(2);
+});
+
+test('a parent who has not agreed reaches only the consent screen', async () => {
+  const { getPathname, services } = await renderApp('/parent', { as: 'parent', replies });
+  await press('Read the privacy notice');
+
+  expect(getPathname()).toBe('/consent');
+  expect(services.links.openPage).toHaveBeenCalledWith('/legal/privacy?lang=en');
+});
+
+test('closing Facebook is no error, and a failure there is one', async () => {
+  const { services, sent } = await renderApp('/sign-in/parent', { replies });
+  services.facebook.signIn.mockResolvedValueOnce({ status: 'cancelled' });
+  await press('Continue with Facebook');
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen.queryByText(/Facebook didn’t confirm/)).toBeNull();
+
+  services.facebook.signIn.mockResolvedValueOnce({ status: 'failed' });
+  await press('Continue with Facebook');
+  expect(await screen.findByText(/Facebook didn’t confirm/)).toBeOnTheScreen();
+  expect(sent('POST /auth/facebook')).toEqual([]);
+});
+
+test('when the same Facebook account comes back, declining it ends its token', async () => {
+  const { services, sent } = await renderApp('/sign-in/parent', { replies });
+  rememberFacebookFamily(FAMILY.id);
+  await press('Use another Facebook account');
+  await press('Cancel');
+
+  expect(services.facebook.signIn).toHaveBeenCalledWith({ anotherAccount: true });
+  expect(sent('POST /auth/signout')).toMatchObject([{ authorization: 'Bearer new-token' }]);
+  expect(services.secureStore.setItem).not.toHaveBeenCalled();
+});
+
+test('an unknown link offers the way back', async () => {
+  const { getPathname } = await renderApp('/nowhere');
+  await press('Go to the start');
+  expect(getPathname()).toBe('/');
+});

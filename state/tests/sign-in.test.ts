@@ -1,0 +1,88 @@
+import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+
+import { api, unwrap } from '@/lib/api';
+import { queryClient } from '@/lib/query-client';
+import { fakeApi, refusal } from '@/tests/app/fake-api';
+import { fakeServices } from '@/tests/app/fake-services';
+
+import { restoreSignIn, SIGN_IN_KEY, signIn, signOut, useSignIn } from '../sign-in';
+
+const services = fakeServices();
+const settle = () => jest.advanceTimersByTimeAsync(3000);
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  fakeApi({});
+  await signIn(services, 'first-token', { role: 'parent' });
+});
+
+afterEach(async () => {
+  onlineManager.setOnline(true);
+  await signOut(services);
+  await settle();
+});
+
+test('signing out offline leaves no token, chat or photo behind', async () => {
+  const clearPhotos = jest.spyOn(Image, 'clearDiskCache');
+  queryClient.setQueryData(['transcript'], 'saved');
+  await settle();
+  expect(await AsyncStorage.getAllKeys()).toHaveLength(1);
+
+  queryClient.setQueryData(['transcript'], 'being saved');
+  queryClient.setQueryData(['transcript'], 'waiting to be saved');
+  onlineManager.setOnline(false);
+  await signOut(services);
+  await settle();
+
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
+  expect(queryClient.getQueryData(['transcript'])).toBeUndefined();
+  expect(await services.secureStore.getItem(SIGN_IN_KEY)).toBeNull();
+  expect(clearPhotos).toHaveBeenCalled();
+  expect(services.push.clear).toHaveBeenCalled();
+});
+
+test('only the server’s own refusal of the token signs someone out', async () => {
+  fakeApi({ 'GET /family': () => new Response('Log in to this Wi-Fi', { status: 401 }) });
+  await expect(api.family.$get()).rejects.toMatchObject({ code: 'unreachable' });
+  expect(useSignIn.getState().person).toEqual({ role: 'parent' });
+
+  fakeApi({ 'GET /family': refusal('signed_out') });
+  await expect(api.family.$get()).rejects.toMatchObject({ code: 'signed_out' });
+  expect(useSignIn.getState()).toEqual({ person: null, endedFor: 'parent' });
+});
+
+test.each([
+  ['answer', () => ({ familyCode: 'KX7P2M' })],
+  ['refusal', refusal('signed_out')],
+])('a late %s to the last person never touches the next', async (_, reply) => {
+  fakeApi({
+    'GET /family': () => new Promise((resolve) => setTimeout(() => resolve(reply()), 5000)),
+  });
+  const late = unwrap(api.family.$get()).catch(({ code }) => code);
+  await settle();
+
+  await signOut(services);
+  await signIn(services, 'second-token', { role: 'child', id: 'mia', name: 'Mia' });
+  await settle();
+
+  expect(await late).toBe('signed_out');
+  expect(useSignIn.getState().person).toMatchObject({ name: 'Mia' });
+});
+
+test('a restart brings back the sign-in and what it had loaded', async () => {
+  queryClient.setQueryData(['transcript'], 'saved');
+  await settle();
+  const secret = await services.secureStore.getItem(SIGN_IN_KEY);
+  const disk = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await signOut(services);
+
+  await services.secureStore.setItem(SIGN_IN_KEY, secret);
+  await AsyncStorage.multiSet(disk);
+  await restoreSignIn(services);
+
+  expect(useSignIn.getState().person).toEqual({ role: 'parent' });
+  expect(queryClient.getQueryData(['transcript'])).toBe('saved');
+});
