@@ -38,6 +38,7 @@ export function Button({
   const spinnerColor = useInk(ink.color, ink.onTint);
   return (
     <Touchable
+      aria-label={label}
       {...props}
       onPress={() => void onPress()}
       disabled={disabled || busy}

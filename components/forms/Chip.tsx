@@ -18,6 +18,7 @@ export function Chip({ label, selected, icon, ...props }: Props) {
   const color = selected ? 'onSolid' : 'text';
   return (
     <Touchable
+      aria-label={label}
       {...props}
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
