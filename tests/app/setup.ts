@@ -17,3 +17,9 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default
 );
+
+// The mock that expo-crypto ships returns nothing, so every id would be the same.
+jest.mock('expo-crypto', () => {
+  const { getRandomValues, randomUUID } = jest.requireActual<Crypto>('node:crypto');
+  return { getRandomValues, randomUUID };
+});
