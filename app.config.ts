@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 const APP_ID = 'com.askling.app';
 const BRAND_GREEN = '#047857';
@@ -24,6 +25,41 @@ const PERMISSION_TEXTS = {
       'Askling перетворює сказане на текст, який можна перевірити перед надсиланням.',
   },
 };
+
+// Libraries and the project template ask for these, for features that the app doesn't use.
+const UNUSED_ANDROID_PERMISSIONS = [
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.READ_EXTERNAL_STORAGE',
+  'android.permission.RECEIVE_BOOT_COMPLETED',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // Counts on the app's icon, one launcher at a time.
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+/** A child can always type, so Google Play must not hide the app from a tablet that lacks these. */
+const withOptionalHardware: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (project) => {
+    project.modResults.manifest['uses-feature'] = ['camera', 'camera.autofocus', 'microphone'].map(
+      (name) => ({ $: { 'android:name': `android.hardware.${name}`, 'android:required': 'false' } })
+    );
+    return project;
+  });
 
 const facebookAppId = process.env.EXPO_PUBLIC_FACEBOOK_APP_ID;
 
@@ -51,13 +87,7 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon-monochrome.png',
       backgroundColor: BRAND_GREEN,
     },
-    // Libraries and the project template ask for these, for features that the app doesn't use.
-    blockedPermissions: [
-      'android.permission.ACCESS_WIFI_STATE',
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.RECEIVE_BOOT_COMPLETED',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
     'expo-router',
@@ -88,4 +118,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withOptionalHardware(config);

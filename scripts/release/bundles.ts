@@ -1,0 +1,52 @@
+import { globSync, readFileSync, statSync } from 'node:fs';
+import path from 'node:path';
+
+import { z } from 'zod';
+
+import { platformSchema } from '../../schemas/notifications.ts';
+import { runExpo } from './expo.ts';
+
+const PLATFORMS = platformSchema.options;
+const DEVICE_ADAPTERS = '/lib/device/index.ts';
+const NOT_FOR_PHONES = /^\/(dev|backend|scripts)\/|^(?!\/node_modules\/).*\/tests\//;
+
+// The Hermes compiler has no build for Linux on Arm.
+const HAS_BYTECODE = process.platform !== 'linux' || process.arch === 'x64';
+
+const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+
+/** What is wrong with a bundle that was made from these files. */
+export function sourceProblems(sources: string[]): string[] {
+  const problems = sources
+    .filter((file) => NOT_FOR_PHONES.test(file))
+    .map((file) => `holds ${file}`);
+  // Also proves that paths still look the way that the pattern expects.
+  return sources.includes(DEVICE_ADAPTERS) ? problems : [...problems, `lacks ${DEVICE_ADAPTERS}`];
+}
+
+/** Exports both production bundles, prints their sizes and returns their problems. */
+export function checkBundles(scratch: string): string[] {
+  const output = path.join(scratch, 'bundles');
+  runExpo(
+    [
+      'export',
+      ...PLATFORMS.map((platform) => `--platform=${platform}`),
+      `--output-dir=${output}`,
+      '--source-maps',
+      ...(HAS_BYTECODE ? [] : ['--no-bytecode']),
+    ],
+    // A Metro cache of its own, so that the sample settings never reach a real build.
+    { TMPDIR: scratch }
+  );
+
+  return PLATFORMS.flatMap((platform) => {
+    const [mapFile] = globSync(path.join(output, '_expo/static/js', platform, '*.map'));
+    if (!mapFile) return [`The ${platform} bundle has no source map`];
+
+    const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(mapFile, 'utf8')));
+    const megabytes = (statSync(mapFile.replace(/\.map$/, '')).size / 1e6).toFixed(2);
+    const format = HAS_BYTECODE ? 'Hermes bytecode' : 'JavaScript';
+    console.log(`${platform} bundle: ${megabytes} MB of ${format}, from ${sources.length} files`);
+    return sourceProblems(sources).map((problem) => `The ${platform} bundle ${problem}`);
+  });
+}
