@@ -1,3 +1,5 @@
+import { LABELS } from '@/schemas/labels';
+
 export const common = {
   back: 'Back',
   cancel: 'Cancel',
@@ -30,22 +32,7 @@ export const common = {
     confirm: 'Discard',
     keep: 'Keep editing',
   },
-  outcomes: {
-    solved_alone: 'Solved alone',
-    solved_with_hints: 'Solved with hints',
-    revealed: 'Answer revealed',
-    abandoned: 'Not finished',
-  },
-  subjects: {
-    mathematics: 'Mathematics',
-    english: 'English Language',
-    biology: 'Biology',
-    geography: 'Geography',
-    reading: 'Reading',
-    physics: 'Physics',
-    chemistry: 'Chemistry',
-    economics: 'Economics',
-  },
+  ...LABELS.en,
   time: {
     today: 'today',
     yesterday: 'yesterday',

@@ -1,3 +1,5 @@
+import { LABELS } from '@/schemas/labels';
+
 import type { Ukrainian } from '../ukrainian';
 
 export const common: Ukrainian<'common'> = {
@@ -32,22 +34,7 @@ export const common: Ukrainian<'common'> = {
     confirm: 'Не зберігати',
     keep: 'Редагувати далі',
   },
-  outcomes: {
-    solved_alone: 'Самостійно',
-    solved_with_hints: 'З підказками',
-    revealed: 'Відповідь відкрито',
-    abandoned: 'Не завершено',
-  },
-  subjects: {
-    mathematics: 'Математика',
-    english: 'Англійська мова',
-    biology: 'Біологія',
-    geography: 'Географія',
-    reading: 'Читання',
-    physics: 'Фізика',
-    chemistry: 'Хімія',
-    economics: 'Економіка',
-  },
+  ...LABELS.uk,
   time: {
     today: 'сьогодні',
     yesterday: 'учора',
