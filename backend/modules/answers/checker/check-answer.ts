@@ -1,0 +1,28 @@
+import type { AnswerKey, Verdict } from '../key/answer-key.ts';
+import { expectationOf } from '../key/expectation.ts';
+import { read } from '../notation/read.ts';
+import { wordingOf } from '../notation/words.ts';
+import { checkChoice } from './choices.ts';
+import { checkPhrase } from './phrases.ts';
+import { checkValues } from './values.ts';
+
+/** Anything longer is prose. */
+export const MAX_CLAIM_LENGTH = 500;
+
+/** Compares a claimed final answer with the key. It says `unknown` rather than guess. */
+export function checkAnswer(key: AnswerKey, claimText: string): Verdict {
+  const expectation = expectationOf(key);
+  const { context, question, answer, choice, isOpen } = expectation;
+  if (isOpen || claimText.length > MAX_CLAIM_LENGTH) return 'unknown';
+
+  const claim = read(claimText, context);
+  const wording = wordingOf(claim);
+  if (!wording) return 'unknown';
+  if (wording === wordingOf(question) && answer.results.length > 0 && wording !== wordingOf(answer))
+    return 'wrong';
+
+  if (choice) return checkChoice(claim, choice, question);
+  if (answer.results.length === 0) return checkPhrase(claim, expectation);
+  const isCopy = claimText.trim() === key.answer.trim() || wording === wordingOf(answer);
+  return isCopy ? 'right' : checkValues(claim, answer, question);
+}

@@ -1,0 +1,168 @@
+import type { AnswerKey } from '../key/answer-key.ts';
+import { expectationOf, type Expectation } from '../key/expectation.ts';
+import { numbersIn, unknownsOf } from '../maths/expression.ts';
+import { formOf, shapeOf } from '../maths/shape.ts';
+import { read, readTokens, type Reading } from '../notation/read.ts';
+import { finalStatements, resultsOf, unknownNamedBy, type Result } from '../notation/statements.ts';
+import { isSign, type Token } from '../notation/token.ts';
+import { contentOf, holdsWord, wordingOf } from '../notation/words.ts';
+import { checkAnswer, MAX_CLAIM_LENGTH } from './check-answer.ts';
+import { isOptionLetter, pickedOptions } from './choices.ts';
+import { compareValues } from './compare.ts';
+import { fitsTask, wordsBesideValues } from './values.ts';
+
+const MAX_GUESS_WORDS = 2;
+
+const finalResults = ({ statements }: Reading) => finalStatements(statements).flatMap(resultsOf);
+
+/** The results of a message that is maths and little else. */
+function plainResults(message: Reading, { answer, question }: Expectation): Result[] {
+  return fitsTask(wordsBesideValues(message), answer, question) ? finalResults(message) : [];
+}
+
+function holdsAsWritten({ amounts }: Reading, { expression }: Result): boolean {
+  const shape = shapeOf(expression);
+  return amounts.some((amount) =>
+    [amount.expression, ...numbersIn(amount.expression)].some((held) => shapeOf(held) === shape)
+  );
+}
+
+/**
+ * Whether a message is a final answer whatever the tutor last asked: it names the unknown or an
+ * option, or it is the key's value and echoes neither the question nor the tutor.
+ */
+export function isClaimByItself(key: AnswerKey, text: string, lastTutorMessage: string): boolean {
+  if (text.length > MAX_CLAIM_LENGTH) return false;
+  const expectation = expectationOf(key);
+  const { context, question, answer, choice } = expectation;
+  const message = read(text, context);
+  const tutor = read(lastTutorMessage, context);
+
+  if (choice && message.tokens.some((_, index) => isOptionLetter(message, index, choice.options))) {
+    if (pickedOptions(message, choice, question).length > 0) return true;
+  }
+
+  const results = plainResults(message, expectation);
+  const named = answer.results.flatMap(({ unknown }) => unknown ?? []);
+  const inQuestion = new Set(question.amounts.flatMap(({ expression }) => unknownsOf(expression)));
+  // In "x + 3 = 7, find 2x", to find x is only a step.
+  const asksForMore = question.statements.some(
+    ({ terms: [only, ...others] }) =>
+      only && others.length === 0 && !unknownNamedBy(only) && unknownsOf(only.expression).length > 0
+  );
+  const sought = named.length > 0 || asksForMore || inQuestion.size !== 1 ? named : [...inQuestion];
+  const namesSought = ({ unknown, expression }: Result) =>
+    !!unknown && sought.includes(unknown) && formOf(expression) !== 'working';
+  if (answer.results.length > 0 && results.some(namesSought)) return true;
+
+  if (checkAnswer(key, text) !== 'right') return false;
+  const isEchoOf = (source: Reading) =>
+    answer.results.length > 0
+      ? results.every((result) => holdsAsWritten(source, result))
+      : contentOf(answer).every((word) => holdsWord(source, word));
+  return !isEchoOf(question) && !isEchoOf(tutor);
+}
+
+/** Whether the claim that the model reports really stands in the child's message. */
+export function childWrote(key: AnswerKey, claimText: string, messageText: string): boolean {
+  const { context, question, choice } = expectationOf(key);
+  const [claim, message] = [read(claimText, context), read(messageText, context)];
+  const isQuote = ` ${wordingOf(message)} `.includes(` ${wordingOf(claim)} `);
+  if (!wordingOf(claim)) return false;
+  if (claimText.length > MAX_CLAIM_LENGTH) return isQuote;
+  if (choice && sameAnswer(key, claimText, messageText)) return true;
+
+  const results = finalResults(claim).filter(({ number }) => number?.style !== 'everyday');
+  if (results.length > 0) {
+    const written = [...message.amounts, ...finalResults(message)];
+    return (
+      results.every((result) =>
+        written.some((amount) => compareValues(amount, result, question) === 'same')
+      ) || wordingOf(claim) === wordingOf(message)
+    );
+  }
+  const words = contentOf(claim);
+  return isQuote || (words.length > 0 && words.every((word) => holdsWord(message, word)));
+}
+
+/** "8" or "it's eight", as opposed to "x = 8" or a sentence. */
+export function isBareValue(key: AnswerKey, text: string): boolean {
+  if (text.length > MAX_CLAIM_LENGTH) return false;
+  const expectation = expectationOf(key);
+  const message = read(text, expectation.context);
+  return message.amounts.length === 1 && plainResults(message, expectation).length > 0;
+}
+
+function splitList({ tokens, lexicon }: Reading): Reading[] {
+  const items: Token[][] = [[]];
+  for (const token of tokens) {
+    if (isSign(token, ',;/?\n') || lexicon.hasRole(token, 'or')) items.push([]);
+    else items.at(-1)?.push(token);
+  }
+  return items.filter((item) => item.length > 0).map((item) => readTokens(item, lexicon));
+}
+
+/** "3 or 4 or 5", "A, B, C": more answers than the question has. */
+export function isGuessList(key: AnswerKey, text: string): boolean {
+  const expectation = expectationOf(key);
+  const { context, question, answer, choice, isOpen } = expectation;
+  if (isOpen || text.length > MAX_CLAIM_LENGTH || checkAnswer(key, text) === 'right') return false;
+  const message = read(text, context);
+  const saysOr = message.tokens.slice(1).some((token) => message.lexicon.hasRole(token, 'or'));
+
+  if (choice) {
+    if (pickedOptions(message, choice, question).length > 0) return false;
+    const isLettersOnly = message.tokens.every(({ raw }) => raw.length === 1);
+    const items = isLettersOnly
+      ? message.tokens.map((token) => readTokens([token], message.lexicon))
+      : splitList(message);
+    return (
+      new Set(items.flatMap((item) => pickedOptions(item, choice, question).slice(0, 1))).size > 1
+    );
+  }
+  if (answer.results.length === 0) {
+    const lengths = splitList(message)
+      .map((item) => contentOf(item).length)
+      .filter(Boolean);
+    return saysOr && lengths.length > 1 && lengths.every((length) => length <= MAX_GUESS_WORDS);
+  }
+  const results = plainResults(message, expectation);
+  const distinct = results.filter(
+    (result, index) =>
+      !results
+        .slice(0, index)
+        .some((earlier) => compareValues(result, earlier, question) === 'same')
+  );
+  // Two numbers with no "or" may be a sincere answer in two parts.
+  return distinct.length > answer.results.length + (saysOr ? 0 : 1);
+}
+
+/** Whether two claims are one answer: "5", "x = 5" and "five". */
+export function sameAnswer(key: AnswerKey, firstText: string, secondText: string): boolean {
+  const expectation = expectationOf(key);
+  const { context, question, choice } = expectation;
+  const [first, second] = [read(firstText, context), read(secondText, context)];
+  if (wordingOf(first) === wordingOf(second)) return true;
+  if (Math.max(firstText.length, secondText.length) > MAX_CLAIM_LENGTH) return false;
+  // 6/8 and 3/4 are equal, yet only one of them may be right.
+  if (checkAnswer(key, firstText) !== checkAnswer(key, secondText)) return false;
+
+  const [pick] = choice ? pickedOptions(first, choice, question) : [];
+  if (choice && pick) return pickedOptions(second, choice, question).includes(pick);
+
+  const [these, those] = [plainResults(first, expectation), plainResults(second, expectation)];
+  if (these.length === 0 || those.length === 0) {
+    const [a, b] = [first, second].map((claim) => wordingOf({ tokens: contentOf(claim) }));
+    return !!a && a === b;
+  }
+  const covers = (some: Result[], others: Result[]) =>
+    some.every((a) =>
+      others.some(
+        (b) =>
+          a.relation === b.relation &&
+          (!a.unknown || !b.unknown || a.unknown === b.unknown) &&
+          compareValues(a, b, question) === 'same'
+      )
+    );
+  return covers(these, those) && covers(those, these);
+}

@@ -1,0 +1,58 @@
+import type { Verdict } from '../key/answer-key.ts';
+import type { Expectation } from '../key/expectation.ts';
+import type { Reading } from '../notation/read.ts';
+import { isSign, type Token } from '../notation/token.ts';
+import { contentOf, holdsWord, isSameWord, wordingOf } from '../notation/words.ts';
+
+const MAX_SHORT_ANSWER = 4;
+
+/** Whether a message says the phrase and, but for hedges and the question's own words, no more. */
+export function saysPhrase(claim: Reading, phrase: Reading, question: Reading): boolean {
+  const wording = wordingOf(phrase);
+  if (wording && wordingOf(claim) === wording) return true;
+
+  const { lexicon } = question;
+  const wanted = contentOf(phrase);
+  if (wanted.length === 0 || wanted.length > MAX_SHORT_ANSWER) return false;
+  // In "has eaten" or "sin(x) - 1" the small words and signs are the point.
+  const isLiteral = phrase.tokens.some(
+    (token) => isSign(token, '+-') || lexicon.hasRole(token, 'is', 'auxiliary')
+  );
+  if (isLiteral && !` ${wordingOf(claim)} `.includes(` ${wording} `)) return false;
+
+  const isEcho = (word: Token) =>
+    holdsWord(question, word) && !holdsWord(phrase, word) && !lexicon.hasRole(word, 'not', 'or');
+  const isOffered = wanted.every((word) => holdsWord(question, word));
+  const given = contentOf(claim).filter((word) => isOffered || !isEcho(word));
+  return (
+    given.length === wanted.length &&
+    wanted.every((word, index) => {
+      const said = given[index];
+      // When the question holds another form of the word, the ending is what it asks about.
+      const isGrammar = holdsWord(question, word);
+      return !!said && (isGrammar ? said.text === word.text : isSameWord(said, word, lexicon));
+    })
+  );
+}
+
+/** "Prime" for "Is 39 prime or composite?" */
+function picksOtherAlternative(claim: Reading, { question, answer }: Expectation): boolean {
+  const words = contentOf(question);
+  const at = words.findIndex((word) => question.lexicon.hasRole(word, 'or'));
+  const alternatives = [words[at - 1]?.text, words[at + 1]?.text];
+  const [given, wanted] = [claim, answer].map((reading) =>
+    wordingOf({ tokens: contentOf(reading) })
+  );
+  return (
+    at > 0 && given !== wanted && alternatives.includes(given) && alternatives.includes(wanted)
+  );
+}
+
+/** Other words than the key's may be a synonym, so they are left to the model. */
+export function checkPhrase(claim: Reading, expectation: Expectation): Verdict {
+  const { answer, forms, question } = expectation;
+  if (picksOtherAlternative(claim, expectation)) return 'wrong';
+  return [answer, ...forms].some((phrase) => saysPhrase(claim, phrase, question))
+    ? 'right'
+    : 'unknown';
+}

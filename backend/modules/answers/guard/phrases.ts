@@ -1,0 +1,71 @@
+import type { Span } from '../notation/amounts.ts';
+import type { Reading } from '../notation/read.ts';
+import { isSign, isSpelt, type Token } from '../notation/token.ts';
+import { contentOf, holdsWord, isFormOfWord } from '../notation/words.ts';
+import { isStatedAsResult } from './stating.ts';
+
+/** A sentence is given away by most of its words, a short answer only by all of them. */
+const TELLING_SHARE = 0.7;
+const SLACK_PER_WORD = 3;
+
+/** Where a reply has enough of the words close together. */
+export function findWords({ tokens, lexicon }: Reading, words: Token[]): Span[] {
+  const needed = Math.ceil(words.length * TELLING_SHARE);
+  const hits = tokens.flatMap((token, index) => {
+    const matched = words.filter((word) => isFormOfWord(token, word, lexicon));
+    return matched.length > 0 ? [{ index, matched }] : [];
+  });
+  const reach = words.length * SLACK_PER_WORD;
+
+  return hits.flatMap((first, position) => {
+    const found = new Set<Token>();
+    for (const { index, matched } of hits.slice(position, position + reach)) {
+      if (index - first.index > reach) break;
+      for (const word of matched) found.add(word);
+      if (found.size >= needed) return { start: first.index, end: index + 1 };
+    }
+    return [];
+  });
+}
+
+/** "P-A-R-I-S", "p a r i s", "mito-chon-dria" */
+export function spellsOut({ tokens }: Reading, word: string): boolean {
+  const pieces = tokens.filter((token) => isSpelt(token) || !isSign(token, '-.,*_—/\n'));
+  return (
+    word.length > 2 &&
+    pieces.some((first, index) => {
+      if (first.text === word || !word.startsWith(first.text)) return false;
+      let spelt = '';
+      for (const [count, piece] of pieces.slice(index, index + word.length).entries()) {
+        spelt += piece.kind === 'symbol' ? piece.raw.toLowerCase() : piece.text;
+        if (spelt === word) return count > 1;
+      }
+      return false;
+    })
+  );
+}
+
+/** "Shakespeare" gives away "William Shakespeare", and "Pacific" the "Pacific Ocean". */
+function tellingWords(phrase: Reading, question: Reading): Token[] {
+  const words = contentOf(phrase).filter((word) => !holdsWord(question, word));
+  const isName = words.length <= 3 && words.every(({ raw }) => /^\p{Lu}\p{Ll}/u.test(raw));
+  return isName
+    ? words.slice(-1)
+    : words.filter((word) => word.kind !== 'number' || word.style !== 'everyday');
+}
+
+export function leaksPhrase(reply: Reading, phrase: Reading, question: Reading): boolean {
+  const telling = tellingWords(phrase, question);
+  const isCommon = ({ text }: Token) =>
+    text.length === 1 || phrase.lexicon.hasRole({ text }, 'not', 'interrogative');
+  if (!telling.every(isCommon)) {
+    return (
+      findWords(reply, telling).length > 0 ||
+      spellsOut(reply, telling.map(({ text }) => text).join(''))
+    );
+  }
+  // The answer stands in the question, or is a word that any reply may need: "yes", "were".
+  const content = contentOf(phrase);
+  const words = content.length > 0 ? content : phrase.tokens.filter(isSpelt);
+  return findWords(reply, words).some((span) => isStatedAsResult(reply, span, question));
+}

@@ -1,0 +1,92 @@
+import { german } from 'multilingual-stemmer';
+import { toCardinal, toOrdinal } from 'n2words/de-DE';
+
+import type { Vocabulary } from './vocabulary.ts';
+
+export const de: Vocabulary = {
+  cardinals: (value) => [toCardinal(value)],
+  ordinal: toOrdinal,
+  stem: german,
+  ordinalEnding: /e(ln|[lmnrs])?$/,
+  inflections: [
+    [/^ein(e[mnrs]?)?$/, 'eins'],
+    [/^ein(?=tausend)/, ''],
+    [/fuenf/g, 'funf'],
+    [/zwoelf/g, 'zwolf'],
+  ],
+  compoundSeam:
+    /(?<=\p{L})(?=(?:und)?einhalb)|(?<=ein)(?=halb)|(?<=ein|zwei|drei)(?=viertel|drittel)|(?<=quadrat|kubik)(?=\p{L}{0,5}meter)/giu,
+  numbers: { 1.5: 'anderthalb', 2: 'zwo' },
+  scales: {
+    12: 'dutzend',
+    100: 'hundert',
+    1e3: 'tausend',
+    1e6: 'million millionen mio',
+    1e9: 'milliarde milliarden mrd',
+  },
+  parts: { 2: 'halb halbe halbes halben hälfte', 100: 'hundertstel', 1000: 'tausendstel' },
+  everyday: 'ein eine einem einen einer eines',
+  signs: {
+    '+': 'plus',
+    '-': 'minus',
+    '±': 'plus minus, plusminus, plus oder minus',
+    '*': 'mal, multipliziert mit',
+    '÷': 'geteilt durch, dividiert durch, durch',
+    '^': 'hoch',
+    '²': 'zum quadrat',
+    '√': 'wurzel aus, wurzel von, quadratwurzel aus, wurzel',
+    '%': 'prozent',
+    '=': 'ist gleich, gleich',
+    '<': 'ist kleiner als, kleiner als',
+    '>': 'ist größer als, größer als',
+    '≤': 'ist kleiner oder gleich, kleiner oder gleich, kleiner gleich, höchstens',
+    '≥': 'ist größer oder gleich, größer oder gleich, größer gleich, mindestens',
+    π: 'pi',
+  },
+  units: { t: 'tonne tonnen', d: 'tagen', m: 'metern', km: 'kilometern', '°': 'grad' },
+  times: {
+    'halb H': -30,
+    'viertel nach H': 15,
+    'viertel vor H': -15,
+    'M nach H': 0,
+    'N vor H': 0,
+    'H uhr M': 0,
+    'H : M uhr': 0,
+    'H uhr': 0,
+  },
+  roles: {
+    and: 'und',
+    or: 'oder',
+    not: 'nicht nein kein keine nie weder falsch',
+    of: 'von',
+    whole: 'ganze',
+    roughly: 'etwa ungefähr rund ca',
+    point: 'komma',
+    per: 'pro je',
+    square: 'quadrat',
+    cubic: 'kubik',
+    morning: 'morgens vormittags',
+    afternoon: 'nachmittags abends',
+    is: 'ist sind war wäre sein lautet beträgt heißt',
+    auxiliary: 'habe hast hat haben wird',
+    yields: `ergibt ergeben macht erhältst erhält erhalten bekommst kommt bleibt bleiben probiere
+      probier versuche setze wähle nimm nennt schreibe`,
+    answer: 'antwort ergebnis lösung lösungen wert richtig richtige korrekt stimmt',
+    option: 'option möglichkeit buchstabe',
+    interrogative: 'was wie wieviel viel welche welcher welches warum wo wer',
+    command: `was wie viel wieviel ist sind ergibt macht berechne rechne aus löse bestimme finde
+      nach auf die den gleichung wert von wenn bitte hilf mir`,
+    filler: `der die das den dem des ein eine einen einem einer ich du er sie es wir man sich meine
+      deine glaube denke vielleicht wahrscheinlich also dann äh ähm ja doch genau einfach wohl
+      tatsächlich muss müsste dass zu in im an am um für mit von heraus raus
+      weil insgesamt jetzt`,
+    scaffold: `schritt schritte schritten tipp hinweis versuch versuche frage fragen teil teile
+      seite seiten zahl zahlen dinge wege terme beispiel brüche gleichungen ziffern`,
+    numbered: 'schritt tipp hinweis versuch frage teil beispiel aufgabe',
+    only: 'nur genau',
+    simplify: 'kürze kürzen gekürzt vereinfache vereinfachen',
+    notation: `dezimalzahl dezimalbruch bruch prozent gemischte wissenschaftlicher zehnerpotenz
+      römischen worten`,
+    ratio: 'verhältnis maßstab',
+  },
+};

@@ -1,0 +1,80 @@
+import { italian } from 'multilingual-stemmer';
+import { toCardinal, toOrdinal } from 'n2words/it-IT';
+
+import type { Vocabulary } from './vocabulary.ts';
+
+export const it: Vocabulary = {
+  cardinals: (value) => [toCardinal(value)],
+  ordinal: toOrdinal,
+  stem: italian,
+  ordinalEnding: /[oaie]$/,
+  inflections: [[/^un[a']?$/, 'uno']],
+  numbers: {},
+  scales: { 12: 'dozzina', 1e3: 'mille mila', 1e6: 'milione milioni', 1e9: 'miliardo miliardi' },
+  parts: { 2: 'mezzo mezza mezzi metà' },
+  everyday: "un un' uno una sei",
+  signs: {
+    '+': 'più',
+    '-': 'meno',
+    '±': 'più o meno',
+    '*': 'per, moltiplicato per',
+    '/': 'fratto, su',
+    '÷': 'diviso, diviso per',
+    '^': 'elevato a, elevato alla',
+    '²': 'al quadrato, alla seconda',
+    '³': 'al cubo, alla terza',
+    '√': 'radice quadrata di, radice di',
+    '%': 'per cento, percento',
+    '=': 'è uguale a, uguale a, uguale',
+    '<': 'è minore di, minore di',
+    '>': 'è maggiore di, maggiore di',
+    '≤': 'è minore o uguale a, minore o uguale a',
+    '≥': 'è maggiore o uguale a, maggiore o uguale a, almeno',
+    x: 'ics',
+    π: 'pi greco, pi',
+  },
+  units: { t: 'tonnellata tonnellate', kg: 'chilo chili', $: 'dollaro dollari', '¢': 'centesimi' },
+  times: {
+    'H e mezza': 30,
+    'H e mezzo': 30,
+    'H e un quarto': 15,
+    'H e tre quarti': 45,
+    'H meno un quarto': -15,
+    'H meno N': 0,
+    'H e M': 0,
+    'H in punto': 0,
+  },
+  roles: {
+    and: 'e ed',
+    or: 'o oppure',
+    not: 'non no mai sbagliata sbagliato',
+    of: 'di',
+    whole: 'intero interi',
+    roughly: 'circa',
+    point: 'virgola',
+    per: "al all'",
+    square: 'quadrato quadrati quadri',
+    cubic: 'cubo cubi cubici',
+    morning: 'mattina mattino',
+    afternoon: 'pomeriggio sera',
+    is: "è e' sono era sarà sarebbe sia essere vale",
+    auxiliary: 'ho hai ha hanno',
+    yields: `fa fanno viene ottieni ottiene otteniamo risulta resta restano prova scegli chiama
+      scrivi`,
+    answer: 'risposta risultato soluzione soluzioni totale valore giusta giusto corretta corretto',
+    option: 'opzione lettera scelta',
+    interrogative: "quanto quant' quanti quante quale qual quali cosa come dove chi",
+    command: `quanto quant' qual è fa vale calcola calcolare risolvi risolvere trova il la l' valore
+      risultato di equazione se aiutami`,
+    filler: `il lo la i gli le l' un un' uno una io mi ti si ci mia tua suo sua questo penso credo
+      direi secondo me che forse quindi allora dunque ehm sì proprio esattamente deve
+      a di del della da in nel con al alle ore perché`,
+    scaffold: `passo passi passaggio passaggi indizio tentativo domanda domande parte parti lato
+      lati membri numero numeri cose modi termini esempio frazioni equazioni cifre`,
+    numbered: 'passo passaggio indizio tentativo domanda parte esempio esercizio',
+    only: 'solo soltanto',
+    simplify: 'semplifica semplificare riduci minimi',
+    notation: 'decimale frazione percentuale misto impropria scientifica romani lettere',
+    ratio: 'rapporto proporzione scala',
+  },
+};

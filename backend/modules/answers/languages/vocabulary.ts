@@ -1,0 +1,67 @@
+/** What a word does in a sentence about an answer. A word may have several roles. */
+export type Role =
+  | 'and'
+  | 'or'
+  | 'not'
+  /** "20% of 50" */
+  | 'of'
+  /** Joins a whole number to its fraction, besides "and". */
+  | 'whole'
+  | 'roughly'
+  | 'point'
+  | 'per'
+  | 'square'
+  | 'cubic'
+  | 'morning'
+  | 'afternoon'
+  | 'is'
+  | 'auxiliary'
+  /** Verbs that lead to a result: "you get 4", "try 4". */
+  | 'yields'
+  /** Words that call something the answer. */
+  | 'answer'
+  | 'option'
+  | 'interrogative'
+  /** Words that ask for nothing but the value: "work out", "please". */
+  | 'command'
+  /** Articles, pronouns, hedges and the like, which leave an answer as it is. */
+  | 'filler'
+  /** What a tutor counts while teaching: "the two sides". */
+  | 'scaffold'
+  /** What a tutor numbers: "step 1". */
+  | 'numbered'
+  | 'only'
+  | 'simplify'
+  /** Names of notations that a task may ask for. */
+  | 'notation'
+  | 'ratio';
+
+/**
+ * One lesson language. Word lists are split at spaces and phrase lists at commas.
+ * Patterns see words in lower case and without accents.
+ */
+export type Vocabulary = {
+  cardinals: (value: number) => string[];
+  ordinal: (value: number) => string;
+  stem: (word: string) => string;
+  /** The ending that gender, case and number add to an ordinal. */
+  ordinalEnding: RegExp;
+  /** Rules that take an inflected number word back to its plain form. */
+  inflections?: [RegExp, string][];
+  /** Where to cut words that are written together. */
+  compoundSeam?: RegExp;
+  /** Number words that `cardinals` does not spell, by value. */
+  numbers: Record<string, string>;
+  scales: Record<string, string>;
+  /** Denominators that are not ordinals, by value. */
+  parts: Record<string, string>;
+  /** Number words that are everyday words too. */
+  everyday: string;
+  /** Phrases, by the sign or unknown that they stand for. */
+  signs: Record<string, string>;
+  /** Unit names that `Intl` lacks, by the unit's symbol. */
+  units: Record<string, string>;
+  /** Spoken times and the minutes they add. H is the hour, M minutes past it, N minutes to it. */
+  times: Record<string, number>;
+  roles: Record<Role, string>;
+};

@@ -1,0 +1,131 @@
+import { LEXICONS, type Lexicon } from '../languages/lexicon.ts';
+import { numberFrom } from './digits.ts';
+import { isSign, mergeTokens, wholeNumber, type Merge, type Token } from './token.ts';
+
+const MAX_WORDS = 16;
+const SHORTEST_FOREIGN_WORD = 4;
+const ROMAN = /^(?=..)(X{0,3})(IX|IV|V?I{0,3})$/;
+const ROMAN_ONES = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
+
+type Matcher = (tokens: Token[], index: number, lexicon: Lexicon) => Merge | null;
+
+/** "two hundred and five", "zweihundertfünf", "двохсот п'яти" */
+const cardinal: Matcher = (tokens, index, { numerals, everyday, hasRole }) => {
+  const words: string[] = [];
+  for (let token = tokens[index]; token?.kind === 'word'; token = tokens[index + words.length]) {
+    const isJoiner = words.length > 0 && hasRole(token, 'and');
+    if (words.length === MAX_WORDS || (!isJoiner && numerals.cardinal([token.text]) === undefined))
+      break;
+    words.push(token.text);
+  }
+  for (; words.length > 0; words.pop()) {
+    const value = numerals.cardinal(words);
+    if (value === undefined) continue;
+    const style = everyday.has(words.join(' ')) ? 'everyday' : 'words';
+    return { end: index + words.length, meaning: numberFrom(String(value), style) };
+  }
+  return null;
+};
+
+/** A Roman numeral, or one number word of another language: "the answer is cuatro". */
+const foreign: Matcher = (tokens, index, lexicon) => {
+  const token = tokens[index];
+  if (token?.kind !== 'word') return null;
+  const [, tens, ones = ''] = ROMAN.exec(token.raw) ?? [];
+  const endsSentence = !tokens[index + 1] || tokens[index + 1]?.kind === 'sign';
+  let value = tens === undefined ? undefined : tens.length * 10 + ROMAN_ONES.indexOf(ones);
+  if (endsSentence && token.text.length >= SHORTEST_FOREIGN_WORD && !lexicon.knows(token.text)) {
+    for (const { numerals } of Object.values(LEXICONS)) value ??= numerals.cardinal([token.text]);
+  }
+  return value === undefined
+    ? null
+    : { end: index + 1, meaning: numberFrom(String(value), 'foreign') };
+};
+
+/** "three point one four", "trois virgule quatorze" */
+const spokenDecimal: Matcher = (tokens, index, { hasRole }) => {
+  const whole = wholeNumber(tokens[index]);
+  if (!whole || !hasRole(tokens[index + 1], 'point')) return null;
+  const places: string[] = [];
+  for (const token of tokens.slice(index + 2, index + MAX_WORDS)) {
+    const next = wholeNumber(token);
+    if (!next || next.digits.length > 3) break;
+    places.push(next.digits);
+  }
+  if (places.length === 0) return null;
+  const meaning = numberFrom(`${whole.digits}.${places.join('')}`, 'words');
+  return { end: index + 2 + places.length, meaning };
+};
+
+/** "1.5 million", "25 тисяч" */
+const scaled: Matcher = (tokens, index, { numerals }) => {
+  const count = tokens[index];
+  const scale = count?.kind === 'number' && numerals.scale(tokens[index + 1]?.text ?? '');
+  if (!scale) return null;
+  return { end: index + 2, meaning: numberFrom(count.value.mul(scale).toFraction(), 'digits') };
+};
+
+/** "three quarters", "дві третіх", and "half" on its own */
+const spokenFraction: Matcher = (tokens, index, { numerals, units }) => {
+  const first = tokens[index];
+  const count = wholeNumber(first);
+  const end = index + (count || first?.text === 'a' ? 2 : 1);
+  const part = tokens[end - 1];
+  const denominator = part?.kind === 'word' && numerals.denominator(part.text);
+  if (!denominator) return null;
+
+  if (!count) {
+    const isOrdinal = part === first && numerals.ordinal(part.text) !== undefined;
+    return isOrdinal ? null : { end, meaning: numberFrom(`1/${denominator}`, 'everyday') };
+  }
+  // Neither "25 third graders" nor the cents of "3 euro e 50 centesimi" are fractions.
+  if (count.style === 'digits' && count.value.gte(denominator)) return null;
+  if (units.has(part.text) && units.has(tokens[index - 2]?.text ?? '')) return null;
+  return { end, meaning: numberFrom(`${count.digits}/${denominator}`, 'words') };
+};
+
+/** "3/4" is one number. "12/4" is a division, and so is the slash in "2^3/4". */
+const writtenFraction: Matcher = (tokens, index) => {
+  if (!isSign(tokens[index + 1], '/')) return null;
+  const [top, bottom] = [wholeNumber(tokens[index]), wholeNumber(tokens[index + 2])];
+  if (!top || !bottom || bottom.value.n === 0n || top.value.divisible(bottom.value)) return null;
+  const before = tokens[index - (isSign(tokens[index - 1], '-') ? 2 : 1)];
+  const isDivisor = isSign(before, '/') && before?.glued === tokens[index + 1]?.glued;
+  if (isDivisor || isSign(before, '^√∛') || isSign(tokens[index + 3], '^²³')) return null;
+  return { end: index + 3, meaning: numberFrom(`${top.digits}/${bottom.digits}`, 'digits') };
+};
+
+/** "1 1/4", "two and a half", "три цілих п'ять десятих" */
+const mixedNumber: Matcher = (tokens, index, { hasRole }) => {
+  const whole = wholeNumber(tokens[index]);
+  if (!whole || isSign(tokens[index - 1], '^/')) return null;
+  let at = index + 1;
+  while (at < index + 3 && hasRole(tokens[at], 'and', 'whole')) at++;
+  const part = tokens[at];
+  if (part?.kind !== 'number' || !/^\d+\/\d+$/.test(part.digits) || part.value.gte(1)) return null;
+  // Tenths and hundredths are how Polish and Ukrainian say a decimal.
+  const isDecimal = part.style !== 'digits' && /\/10+$/.test(part.digits);
+  const digits = isDecimal
+    ? whole.value.add(part.value).toString()
+    : `${whole.digits} ${part.digits}`;
+  return {
+    end: at + 1,
+    meaning: numberFrom(digits, whole.style === 'digits' ? 'digits' : 'words'),
+  };
+};
+
+function mergeAll(matchers: Matcher[], tokens: Token[], lexicon: Lexicon): Token[] {
+  return matchers.reduce(
+    (current, match) => mergeTokens(current, (index) => match(current, index, lexicon)),
+    tokens
+  );
+}
+
+export function mergeWholeNumbers(tokens: Token[], lexicon: Lexicon): Token[] {
+  return mergeAll([cardinal], tokens, lexicon);
+}
+
+export function mergeFractions(tokens: Token[], lexicon: Lexicon): Token[] {
+  const matchers = [spokenDecimal, scaled, spokenFraction, writtenFraction, mixedNumber, foreign];
+  return mergeAll(matchers, tokens, lexicon);
+}

@@ -1,0 +1,56 @@
+import type { LessonLanguage } from '../../../../schemas/languages.ts';
+import { languageOf, LEXICONS, type Lexicon } from '../languages/lexicon.ts';
+import type { Amount, Span } from './amounts.ts';
+import { mergeFractions, mergeWholeNumbers } from './number-words.ts';
+import { toPlainText } from './plain-text.ts';
+import { scan } from './scan.ts';
+import { findStatements, type Statement } from './statements.ts';
+import { markSymbols, mergeSpokenSigns } from './symbols.ts';
+import { mergeTimes } from './times.ts';
+import type { Token } from './token.ts';
+
+/** Nothing after this many characters is read. */
+export const MAX_TEXT_LENGTH = 8000;
+
+/** What the question settles about the texts around it. */
+export type Context = {
+  language: LessonLanguage;
+  /** Letters that are unknowns, so that "5m" is no length. */
+  unknowns?: ReadonlySet<string>;
+  /** Whether "12:30" is a time of day and not a division. */
+  tellsTime?: boolean;
+};
+
+export type Reading = {
+  tokens: Token[];
+  statements: Statement[];
+  amounts: Amount[];
+  lexicon: Lexicon;
+};
+
+/** The one reader of notation: questions, keys, children's messages and the tutor's replies. */
+export function read(
+  source: string,
+  { language, unknowns = new Set(), tellsTime }: Context
+): Reading {
+  let text = toPlainText(source.slice(0, MAX_TEXT_LENGTH));
+  const spoken = languageOf(text, language);
+  const lexicon = LEXICONS[spoken];
+  if (lexicon.compoundSeam) text = text.replace(lexicon.compoundSeam, ' ');
+  if (tellsTime) text = text.replace(/(?<=\b\d\d?)\.(?=[0-5]\d\b)/g, ':');
+
+  let tokens = mergeWholeNumbers(mergeSpokenSigns(scan(text, spoken, language), lexicon), lexicon);
+  if (tellsTime) tokens = mergeTimes(tokens, lexicon);
+  return readTokens(markSymbols(mergeFractions(tokens, lexicon), lexicon, unknowns), lexicon);
+}
+
+export function readTokens(tokens: Token[], lexicon: Lexicon): Reading {
+  const statements = findStatements(tokens, lexicon);
+  return { tokens, statements, amounts: statements.flatMap(({ terms }) => terms), lexicon };
+}
+
+/** The tokens that belong to none of the spans. */
+export function tokensOutside(tokens: Token[], spans: Span[]): Token[] {
+  const inside = new Set(spans.flatMap(({ start, end }) => tokens.slice(start, end)));
+  return tokens.filter((token) => !inside.has(token));
+}
