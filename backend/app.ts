@@ -10,7 +10,11 @@ import { requestLog } from './middleware/request-log.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { childrenRoutes } from './modules/children/routes.ts';
 import { familyRoutes } from './modules/family/routes.ts';
+import { mediaRoutes } from './modules/media/routes.ts';
 import { subjectRoutes } from './modules/subjects/routes.ts';
+import { summaryRoutes } from './modules/summary/routes.ts';
+import { supportRoutes } from './modules/support/routes.ts';
+import { transcriptRoutes } from './modules/transcripts/routes.ts';
 import { billingRoutes } from './modules/billing/routes.ts';
 import { deviceRoutes } from './modules/notifications/routes.ts';
 
@@ -27,6 +31,10 @@ export const createApp = (deps: Deps) =>
     .route('/', familyRoutes(deps))
     .route('/', childrenRoutes(deps))
     .route('/', subjectRoutes(deps))
+    .route('/', transcriptRoutes(deps))
+    .route('/', summaryRoutes(deps))
+    .route('/', mediaRoutes(deps))
+    .route('/', supportRoutes(deps))
     .route('/', billingRoutes(deps))
     .route('/', deviceRoutes(deps));
 

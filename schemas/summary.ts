@@ -5,7 +5,9 @@ import { subjectLabelSchema } from './subjects.ts';
 import { sessionDetailsSchema } from './transcripts.ts';
 
 /** Any day names its week. Without one, it is this week. */
-export const summaryFilterSchema = z.object({ weekStart: z.iso.date().optional() });
+export const summaryFilterSchema = z.object({
+  weekStart: z.iso.date().startsWith('2', 'Not a day of this millennium').optional(),
+});
 
 const tallySchema = z.object({
   sessions: z.int(),

@@ -1,5 +1,6 @@
 import { MINUTE, SECOND } from '../clock.ts';
 import { recheckPurchases } from '../modules/billing/recheck.ts';
+import { abandonUnsentPhotos, removeOwnerlessPhotos } from '../modules/media/sweep.ts';
 import { deliverNotifications } from '../modules/notifications/deliver.ts';
 import { reportLapses } from '../modules/notifications/inactivity.ts';
 import { closeWeeks } from '../modules/notifications/weekly.ts';
@@ -8,6 +9,8 @@ import type { Job } from './scheduler.ts';
 
 export const JOBS: Job[] = [
   { name: 'forget expired', everyMs: 10 * MINUTE, run: forgetExpired },
+  { name: 'abandon unsent photos', everyMs: 10 * MINUTE, run: abandonUnsentPhotos },
+  { name: 'remove ownerless photos', everyMs: SECOND, run: removeOwnerlessPhotos },
   { name: 're-check purchases', everyMs: 5 * SECOND, run: recheckPurchases },
   { name: 'report lapses', everyMs: MINUTE, run: reportLapses },
   { name: 'close weeks', everyMs: 5 * SECOND, run: closeWeeks },

@@ -7,6 +7,7 @@ import { valid } from '../../middleware/valid.ts';
 import { redeemEmailCode } from '../auth/email-codes.ts';
 import { setEmailSignIn } from '../auth/parent-sign-in.ts';
 import { recordConsent } from './consent.ts';
+import { exportFamily } from './export.ts';
 import { changeFamily, deleteFamily, readFamily, regenerateCode } from './families.ts';
 
 export function familyRoutes(deps: Deps) {
@@ -22,6 +23,12 @@ export function familyRoutes(deps: Deps) {
       await deps.db.transaction((tx) => deleteFamily(tx, c.var.familyId));
       return c.json({});
     })
+    .get('/family/export', parentOnly(deps), async (c) =>
+      c.body(await exportFamily(deps, c.var.familyId), 200, {
+        'Content-Type': 'application/zip',
+        'Content-Disposition': 'attachment; filename="askling-family.zip"',
+      })
+    )
     .post('/family/consent', parentOnly(deps), async (c) => {
       await recordConsent(deps.db, c.var.familyId, deps.clock.now());
       return c.json(await current(c.var.familyId));

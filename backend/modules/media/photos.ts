@@ -5,7 +5,11 @@ import { notFound } from '../../errors.ts';
 import type { Viewer } from '../auth/sign-ins.ts';
 
 /** The row comes before the file, so that a crash in between leaves nothing unknown to the sweep. */
-export async function storePhoto({ db, clock, photos }: Deps, childId: string, jpeg: Buffer) {
+export async function storePhoto(
+  { db, clock, photos }: Deps,
+  childId: string,
+  jpeg: Buffer
+): Promise<string> {
   const imageKey = randomUUID();
   await db.run('INSERT INTO photos (imageKey, childId, createdAt) VALUES (?)', [
     [imageKey, childId, clock.now()],
