@@ -47,8 +47,8 @@ export async function openSavedQueries(signInId: string): Promise<() => Promise<
     maxAge: KEPT_MS,
     buster: Constants.expoConfig?.version,
     dehydrateOptions: {
-      shouldDehydrateQuery: ({ state }) =>
-        state.data !== undefined && !isApiError(state.error, 'not_found'),
+      shouldDehydrateQuery: ({ state, meta }) =>
+        meta?.saved !== false && state.data !== undefined && !isApiError(state.error, 'not_found'),
     },
   });
   // A copy that cannot be read is dropped, and the screens load afresh.

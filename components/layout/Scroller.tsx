@@ -1,8 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { RefreshControl, StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-import { useIsOnline } from '@/lib/connection';
+import { usePull } from './usePull';
 
 type Props = {
   onRefresh?: () => Promise<unknown>;
@@ -16,21 +16,14 @@ const FIELD_CLEARANCE = 96;
 
 /** Scrolls a screen's content, and keeps the focused field above the keyboard. */
 export function Scroller({ onRefresh, covered = 0, children }: Props) {
-  const [refreshing, setRefreshing] = useState(false);
-  const online = useIsOnline();
-  const refresh = () => {
-    setRefreshing(true);
-    void onRefresh?.().finally(() => setRefreshing(false));
-  };
+  const pull = usePull(onRefresh);
   return (
     <KeyboardAwareScrollView
       tabIndex={0}
       bottomOffset={covered + FIELD_CLEARANCE}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      refreshControl={
-        onRefresh && <RefreshControl refreshing={refreshing && online} onRefresh={refresh} />
-      }
+      refreshControl={onRefresh && <RefreshControl {...pull} />}
     >
       {children}
     </KeyboardAwareScrollView>

@@ -5,4 +5,6 @@ export const dashboard = {
   sessions: 'Sessions',
   summary: 'Summary',
   settings: 'Settings',
+  sessionCount_one: '{{count}} session',
+  sessionCount_other: '{{count}} sessions',
 } as const;

@@ -9,4 +9,8 @@ export const dashboard: Ukrainian<'dashboard'> = {
   sessions: 'Заняття',
   summary: 'Підсумки',
   settings: 'Налаштування',
+  sessionCount_one: '{{count}} заняття',
+  sessionCount_few: '{{count}} заняття',
+  sessionCount_many: '{{count}} занять',
+  sessionCount_other: '{{count}} заняття',
 };

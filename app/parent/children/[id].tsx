@@ -1,0 +1,1 @@
+export { EditChildScreen as default } from '@/modules/children/ui/EditChildScreen';

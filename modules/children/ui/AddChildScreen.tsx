@@ -1,0 +1,5 @@
+import { ChildForm } from './ChildForm';
+
+export function AddChildScreen() {
+  return <ChildForm />;
+}

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '@/components/feedback/EmptyState';
+import { QueryView } from '@/components/feedback/QueryView';
+import { Button } from '@/components/forms/Button';
+import { CardGrid } from '@/components/layout/CardGrid';
+import { Hero } from '@/components/layout/Hero';
+import { Screen } from '@/components/layout/Screen';
+import { useRefresh } from '@/lib/useRefresh';
+import { familyQuery } from '@/modules/auth/data/useFamily';
+import { alertsQuery } from '@/modules/transcripts/data/useAlerts';
+import { SafetyAlerts } from '@/modules/transcripts/ui/SafetyAlerts';
+
+import { childrenQuery, useChildren } from '../data/useChildren';
+import { familyTotals } from '../logic/totals';
+import { ChildCard } from './ChildCard';
+import { HandOverButton } from './HandOverButton';
+import { SignInGuide } from './SignInGuide';
+
+const SHOWN = [childrenQuery.queryKey, alertsQuery.queryKey, familyQuery.queryKey];
+
+export function ChildrenScreen() {
+  const { t } = useTranslation('children');
+  const query = useChildren();
+  const refresh = useRefresh(SHOWN);
+  const totals = query.data?.length ? familyTotals(query.data) : undefined;
+  const addChild = {
+    label: t('add'),
+    icon: 'plus',
+    onPress: () => router.navigate('/parent/children/new'),
+  } as const;
+
+  const hero = (
+    <Hero
+      title={t('title')}
+      subtitle={query.data?.length === 0 ? t('welcome') : undefined}
+      actions={totals && <Button {...addChild} variant="glass" compact />}
+      stats={
+        totals && [
+          { icon: 'calendar', value: totals.recent, label: t('totals.recent') },
+          { icon: 'star', value: totals.alone, label: t('totals.alone') },
+          { icon: 'life-buoy', value: totals.help, label: t('totals.help') },
+        ]
+      }
+    >
+      {totals && <HandOverButton />}
+    </Hero>
+  );
+
+  return (
+    <Screen hero={hero} width="wide" onRefresh={refresh}>
+      <SafetyAlerts />
+      <QueryView
+        query={query}
+        isEmpty={(children) => children.length === 0}
+        empty={
+          <EmptyState
+            scene="children"
+            title={t('empty.title')}
+            message={t('empty.message')}
+            action={addChild}
+          />
+        }
+      >
+        {(children) => (
+          <>
+            <CardGrid>
+              {children.map((child) => (
+                <ChildCard key={child.id} child={child} />
+              ))}
+            </CardGrid>
+            {children.some(({ lastStudiedAt }) => !lastStudiedAt) && <SignInGuide />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
