@@ -55,3 +55,11 @@ export async function appendMessages(
     [rows]
   );
 }
+
+export async function countMessages(sql: Sql, sessionId: string) {
+  const row = await sql.one<{ count: number | null }>(
+    'SELECT MAX(position) + 1 AS count FROM messages WHERE sessionId = ?',
+    [sessionId]
+  );
+  return row?.count ?? 0;
+}

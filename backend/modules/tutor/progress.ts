@@ -3,6 +3,8 @@ import type { Judged, Outcome } from '../../../schemas/sessions.ts';
 
 export type Progress = { attemptCount: number; hintLevel: number; outcome: Outcome | null };
 
+export const NO_PROGRESS: Progress = { attemptCount: 0, hintLevel: 0, outcome: null };
+
 /** What a child did: a message with its final verdict, or a press of "Show me". */
 export type Move = Judged | 'asked_for_help' | 'reveal';
 

@@ -1,0 +1,127 @@
+import { APIError, OpenAI } from 'openai';
+import { z } from 'zod';
+import { ApiError } from '../errors.ts';
+import { wholeNumberSetting, type Settings } from '../settings.ts';
+
+export type ModelMessage = { role: 'user' | 'assistant'; text: string; jpeg?: Buffer };
+
+export type ModelRequest = {
+  format: { name: string; schema: Record<string, unknown> };
+  system: string;
+  messages: ModelMessage[];
+};
+
+export type ModelReply = {
+  /** What should be JSON, without the model's thinking or a code fence around it. */
+  text: string;
+  /** `refused` is the endpoint's own refusal or content filter. */
+  ending: 'complete' | 'cut_off' | 'refused';
+  tokens?: { input: number; output: number };
+};
+
+/** `complete` makes one call, and rejects when it fails or the signal aborts. */
+export type Model = { complete(request: ModelRequest, signal: AbortSignal): Promise<ModelReply> };
+
+const jsonObjectSetting = z.string().transform((text, context) => {
+  try {
+    return z.record(z.string(), z.unknown()).parse(JSON.parse(text));
+  } catch {
+    context.addIssue('a JSON object, like {"store":false}');
+    return z.NEVER;
+  }
+});
+
+export const modelSettingsSchema = z.object({
+  MODEL_URL: z.url({ protocol: /^https?$/, error: 'an OpenAI-compatible address, ending in /v1' }),
+  MODEL_NAME: z.string("the model's name at that address"),
+  MODEL_KEY: z.string().optional(),
+  MODEL_MAX_TOKENS: wholeNumberSetting(100, 200_000).default(4000),
+  MODEL_MAX_TOKENS_FIELD: z
+    .enum(['max_completion_tokens', 'max_tokens'], 'max_completion_tokens or max_tokens')
+    .default('max_completion_tokens'),
+  MODEL_EXTRA_BODY: jsonObjectSetting.optional(),
+});
+
+// Looser than OpenAI's own type: a compatible endpoint may answer a block with no message.
+const completionSchema = z.object({
+  choices: z.array(
+    z.object({
+      finish_reason: z.string().nullish(),
+      message: z.object({ content: z.string().nullish(), refusal: z.string().nullish() }).nullish(),
+    })
+  ),
+  usage: z
+    .object({ prompt_tokens: z.number(), completion_tokens: z.number() })
+    .optional()
+    .catch(undefined),
+});
+
+const unavailable = (why: string) =>
+  new ApiError('tutor_unavailable', `The model did not answer (${why}).`);
+
+function toChatMessage({ role, text, jpeg }: ModelMessage): OpenAI.ChatCompletionMessageParam {
+  if (!jpeg) return { role, content: text };
+  const url = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+  const photo = { type: 'image_url', image_url: { url } } as const;
+  return { role: 'user', content: text ? [{ type: 'text', text }, photo] : [photo] };
+}
+
+/** Some chat templates open the think tag themselves, so only its end is sure to be there. */
+const unwrap = (content: string) =>
+  content
+    .replace(/^(?!\s*[{`])[^]*?<\/think(?:ing)?>/, '')
+    .replace(/^\s*<think[^]*/, '')
+    .replace(/^[^{]*/, '')
+    .replace(/\}\s*```[^}]*$/, '}');
+
+function readCompletion(body: unknown): ModelReply {
+  const { choices, usage } = completionSchema.safeParse(body).data ?? {};
+  if (!choices?.[0]) throw unavailable('no choices');
+  const { finish_reason: reason, message } = choices[0];
+  const tokens = usage && { input: usage.prompt_tokens, output: usage.completion_tokens };
+  if (reason?.startsWith('content_filter') || message?.refusal) {
+    return { text: '', ending: 'refused', tokens };
+  }
+  const text = unwrap(message?.content ?? '');
+  return { text, ending: reason === 'length' ? 'cut_off' : 'complete', tokens };
+}
+
+export function createModelClient(
+  settings: z.infer<typeof modelSettingsSchema> & Pick<Settings, 'MODEL_TIMEOUT_MS'>
+): Model {
+  const headers = {
+    Accept: 'application/json',
+    'Content-Type': 'application/json',
+    ...(settings.MODEL_KEY && { Authorization: `Bearer ${settings.MODEL_KEY}` }),
+  };
+  const client = new OpenAI({
+    baseURL: settings.MODEL_URL,
+    apiKey: settings.MODEL_KEY ?? 'none',
+    maxRetries: 0,
+    timeout: settings.MODEL_TIMEOUT_MS,
+    logLevel: 'off',
+    // The library's own headers describe this host and carry whatever OPENAI_* variables hold.
+    fetch: (url, init) => fetch(url, { ...init, headers }),
+  });
+
+  return {
+    complete: ({ format, system, messages }, signal) =>
+      client.chat.completions
+        .create(
+          {
+            ...settings.MODEL_EXTRA_BODY,
+            model: settings.MODEL_NAME,
+            [settings.MODEL_MAX_TOKENS_FIELD]: settings.MODEL_MAX_TOKENS,
+            messages: [{ role: 'system', content: system }, ...messages.map(toChatMessage)],
+            response_format: { type: 'json_schema', json_schema: { ...format, strict: true } },
+          },
+          { signal }
+        )
+        .then(readCompletion, (error: unknown): ModelReply => {
+          // An endpoint's error can quote the chat, so only its status is kept.
+          if (!(error instanceof APIError)) throw unavailable('unreadable response');
+          if (error.code === 'content_filter') return { text: '', ending: 'refused' };
+          throw unavailable(String(error.status ?? 'no connection'));
+        }),
+  };
+}

@@ -1,0 +1,34 @@
+import type { Profile } from '../../../schemas/sessions.ts';
+import type { Sql } from '../../db/database.ts';
+import { ApiError, notFound } from '../../errors.ts';
+import { mayStartSession, sessionsUsedUp, type Plan } from '../billing/access.ts';
+
+/** The signed-in child. */
+export type Pupil = { childId: string; familyId: string };
+
+/** What decides whether a family is tutored, and the columns of `families f` that hold it. */
+export type Standing = Plan & { consentedAt: Date | null };
+export const STANDING_COLUMNS =
+  'f.consentedAt, f.trialSessionsUsed, f.subscriptionStatus, f.subscriptionExpiresAt';
+
+export function newQuestionBlock(standing: Standing, now: Date): Profile['blockedBy'] {
+  if (!standing.consentedAt) return 'consent_needed';
+  return mayStartSession(standing, now) ? null : 'sessions_used_up';
+}
+
+/** A chat whose question is fixed may finish after the trial or the subscription has ended. */
+export function requireStanding(standing: Standing, now: Date, { isNewQuestion = true } = {}) {
+  const block = newQuestionBlock(standing, now);
+  if (block === 'consent_needed') throw new ApiError(block, 'A parent has to agree first.');
+  if (block && isNewQuestion) throw sessionsUsedUp();
+}
+
+/** Everything that starts, changes or ends one of a child's sessions takes this lock first. */
+export async function lockChild(tx: Sql, childId: string) {
+  const child = await tx.one<{ attemptLimit: number }>(
+    'SELECT attemptLimit FROM children WHERE id = ? FOR UPDATE',
+    [childId]
+  );
+  if (!child) throw notFound('child');
+  return child;
+}

@@ -1,0 +1,22 @@
+import { randomUUID } from 'node:crypto';
+import { Hono } from 'hono';
+import { newMessageSchema } from '../../../schemas/sessions.ts';
+import type { Deps } from '../../deps.ts';
+import { childOnly } from '../../middleware/signed-in.ts';
+import { valid } from '../../middleware/valid.ts';
+import { createTurnTaker } from './turn/index.ts';
+
+export function tutorRoutes(deps: Deps) {
+  const takeTurn = createTurnTaker(deps);
+  return new Hono()
+    .post('/sessions/:id/messages', childOnly(deps), valid('json', newMessageSchema), async (c) => {
+      const { familyId, childId } = c.var;
+      const { id = randomUUID(), imageKey = null, text, inputMode } = c.req.valid('json');
+      const message = { id, text, imageKey, inputMode };
+      return c.json(await takeTurn({ familyId, childId, sessionId: c.req.param('id'), message }));
+    })
+    .post('/sessions/:id/reveal', childOnly(deps), async (c) => {
+      const { familyId, childId } = c.var;
+      return c.json(await takeTurn({ familyId, childId, sessionId: c.req.param('id') }));
+    });
+}

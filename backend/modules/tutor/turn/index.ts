@@ -1,0 +1,51 @@
+import type { Turn } from '../../../../schemas/sessions.ts';
+import type { Deps } from '../../../deps.ts';
+import { spend } from '../../limits/rate-limit.ts';
+import { MODEL_CALLS } from '../../sessions/limits.ts';
+import type { Lesson } from '../lesson.ts';
+import { admit, releaseLease } from './admit.ts';
+import { createAsk } from './ask.ts';
+import { commit } from './commit.ts';
+import { playTurn } from './play.ts';
+import { revealLocked, turnId, type TurnRequest } from './request.ts';
+import { playReveal } from './reveal.ts';
+
+function play(deps: Deps, { message, familyId }: TurnRequest, lesson: Lesson) {
+  const ask = createAsk({
+    model: deps.model,
+    timeoutMs: deps.settings.MODEL_TIMEOUT_MS,
+    readPhoto: (imageKey) => deps.photos.read(imageKey),
+    beforeExtraCall: () => spend(deps, MODEL_CALLS, familyId),
+  });
+  if (message) return playTurn(ask, lesson, message);
+  if (!lesson.key) throw revealLocked();
+  return playReveal(ask, { ...lesson, key: lesson.key });
+}
+
+/** Two short transactions with the model between them, so no connection waits on the model. */
+async function takeTurn(deps: Deps, request: TurnRequest) {
+  const admitted = await admit(deps, request);
+  if ('stored' in admitted) return admitted.stored;
+  const { lesson, leaseHolder } = admitted;
+  try {
+    return await commit(deps, request, lesson, await play(deps, request, lesson));
+  } catch (error) {
+    // If the database is what failed, the lease runs out by itself.
+    await releaseLease(deps.db, request.sessionId, leaseHolder).catch(() => undefined);
+    throw error;
+  }
+}
+
+/**
+ * Copies of a message that reach this process together share one turn. That only saves model
+ * calls: the commit is what makes a message count once, across processes.
+ */
+export function createTurnTaker(deps: Deps) {
+  const underWay = new Map<string, Promise<Turn>>();
+  return (request: TurnRequest) => {
+    const name = `${request.childId} ${request.sessionId} ${turnId(request)}`;
+    const turn = underWay.get(name) ?? takeTurn(deps, request).finally(() => underWay.delete(name));
+    underWay.set(name, turn);
+    return turn;
+  };
+}

@@ -1,0 +1,66 @@
+import type { Judged } from '../../../../schemas/sessions.ts';
+import { checkAnswer, isBareValue, sameAnswer } from '../../answers/index.ts';
+import { keyFromModel } from '../answer-key.ts';
+import { wrongClaims, type ChildMessage, type KeyedLesson } from '../lesson.ts';
+import type { TurnJson } from '../model-json.ts';
+import { blindPrompt } from '../prompts/index.ts';
+import { sameWording } from '../wording.ts';
+import type { Ask } from './ask.ts';
+import { checkModelClaim, type Checked } from './check.ts';
+
+export type Settled = {
+  judged: Judged;
+  claim: string | null;
+  /** Why the model's reply, written for another verdict, must not be shown. */
+  overruled?: 'right' | 'wrong' | 'repeated' | 'guessing';
+};
+
+type Evidence = { message: ChildMessage; checked: Checked; model: TurnJson };
+
+/** The model calls right what its own key calls wrong. A fresh solution decides between them. */
+async function isWrongOnSecondLook(ask: Ask, lesson: KeyedLesson, claim: string) {
+  const second = await ask(blindPrompt(lesson));
+  if ('flag' in second || second.status !== 'ready') return true;
+  return checkAnswer(keyFromModel(second, lesson.key.question), claim) === 'wrong';
+}
+
+async function weigh(ask: Ask, lesson: KeyedLesson, evidence: Evidence): Promise<Settled> {
+  const { key } = lesson;
+  const { message, checked, model } = evidence;
+  const { claim, verdict } = checked.claim ? checked : checkModelClaim(key, message, model.claim);
+  const agreed = { judged: model.judged, claim };
+
+  if (model.judged !== 'correct') {
+    return verdict === 'right' ? { judged: 'correct', claim, overruled: 'right' } : agreed;
+  }
+  if (claim === null) {
+    const isStep = isBareValue(key, message.text) && checkAnswer(key, message.text) !== 'right';
+    return isStep ? { judged: 'not_attempt', claim } : agreed;
+  }
+  const isWrong =
+    verdict === 'wrong' && (key.computed || (await isWrongOnSecondLook(ask, lesson, claim)));
+  return isWrong ? { judged: 'incorrect', claim, overruled: 'wrong' } : agreed;
+}
+
+/** The final verdict on a message, from the checker's and the model's. */
+export async function settle(ask: Ask, lesson: KeyedLesson, evidence: Evidence): Promise<Settled> {
+  const { message, checked, model } = evidence;
+  if (checked.isGuessing) {
+    const overruled = model.judged === 'not_attempt' ? undefined : 'guessing';
+    return { judged: 'not_attempt', claim: null, overruled };
+  }
+
+  const settled = await weigh(ask, lesson, evidence);
+  if (settled.judged !== 'incorrect') return settled;
+
+  // Two photos of different working may come with the same words.
+  const claim = settled.claim ?? (message.imageKey ? null : message.text);
+  const isRepeated =
+    claim !== null &&
+    wrongClaims(lesson.history).some(
+      (earlier) => sameWording(earlier, claim) || sameAnswer(lesson.key, earlier, claim)
+    );
+  return isRepeated
+    ? { judged: 'not_attempt', claim, overruled: 'repeated' }
+    : { ...settled, claim };
+}
