@@ -25,6 +25,8 @@ CREATE TABLE IF NOT EXISTS sessions (
   INDEX family_weeks (familyId, startedAt),
   INDEX family_alerts (familyId, alertRaisedAt),
   INDEX child_history (childId, endedAt),
+  INDEX subject_history (subjectId, familyId, endedAt),
+  INDEX child_subject_history (childId, subjectId, endedAt),
   INDEX idle (status, lastActivityAt),
   FOREIGN KEY (familyId) REFERENCES families (id) ON DELETE CASCADE,
   FOREIGN KEY (childId) REFERENCES children (id) ON DELETE CASCADE,
