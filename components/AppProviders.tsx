@@ -9,12 +9,13 @@ import { watchConnection } from '@/lib/connection';
 import { queryClient } from '@/lib/query-client';
 import { ServicesProvider, type Services } from '@/lib/services';
 import { FONT_FILES } from '@/lib/theme/typography';
+import { restoreDrafts } from '@/state/drafts';
 import { restorePreferences } from '@/state/preferences';
 import { restoreSignIn } from '@/state/sign-in';
 
 type Props = { services: Services; children: ReactNode };
 
-/** Holds the splash until the fonts, the language and the sign-in are read. */
+/** Holds the splash until the fonts, the language, the drafts and the sign-in are read. */
 export function AppProviders({ services, children }: Props) {
   const [ready, setReady] = useState(false);
 
@@ -25,6 +26,7 @@ export function AppProviders({ services, children }: Props) {
       loadAsync(FONT_FILES),
       Feather.loadFont(),
       restorePreferences(),
+      restoreDrafts(),
       restoreSignIn(services),
     ]).then(() => setReady(true));
   }, [services]);

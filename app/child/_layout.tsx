@@ -1,0 +1,2 @@
+export { ErrorBoundary } from '@/components/feedback/ErrorBoundary';
+export { ChildNavigator as default } from '@/modules/tutor/ui/ChildNavigator';

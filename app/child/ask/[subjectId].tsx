@@ -1,0 +1,1 @@
+export { NewQuestionScreen as default } from '@/modules/tutor/ui/question/NewQuestionScreen';

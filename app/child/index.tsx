@@ -1,0 +1,1 @@
+export { SubjectPickerScreen as default } from '@/modules/tutor/ui/home/SubjectPickerScreen';

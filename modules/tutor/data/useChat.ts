@@ -1,0 +1,44 @@
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+
+import { api, unwrap } from '@/lib/api';
+import { useServices } from '@/lib/services';
+import { dropDelivered } from '@/state/drafts';
+
+import type { Chat } from '../logic/chat';
+import { profileQuery } from './useProfile';
+
+// A quiet chat still changes: a parent can set another attempt limit, or the session can time out.
+const QUIET_REFRESH_MS = 30_000;
+
+export const chatKey = (sessionId: string) => ['chat', sessionId];
+
+export function useChat(id: string) {
+  const { photos } = useServices();
+  return useQuery({
+    queryKey: chatKey(id),
+    queryFn: async (): Promise<Chat> => {
+      const { session, messages } = await unwrap(api.sessions[':id'].$get({ param: { id } }));
+      for (const { photo } of dropDelivered(messages.map((message) => message.id))) {
+        if (photo) photos.discard(photo);
+      }
+      return { subject: session.subject, session, messages };
+    },
+    refetchInterval: ({ state }) => state.data?.session.status === 'active' && QUIET_REFRESH_MS,
+  });
+}
+
+/** Shows what the server has just answered, with no second request for the whole chat. */
+export function useSaveChat() {
+  const queryClient = useQueryClient();
+  return (chat: Chat) => {
+    const { id, status } = chat.session;
+    void queryClient.cancelQueries({ queryKey: chatKey(id) });
+    queryClient.setQueryData(chatKey(id), chat);
+
+    const open = { id, subject: chat.subject, question: chat.messages[0]?.text ?? '' };
+    queryClient.setQueryData(
+      profileQuery.queryKey,
+      (profile) => profile && { ...profile, openSession: status === 'active' ? open : null }
+    );
+  };
+}

@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/forms/IconButton';
+import { useIsOnline } from '@/lib/connection';
+import { makeStyles } from '@/lib/theme';
+import type { SubjectKey } from '@/schemas/subjects';
+import { editDraft, useDraft, type DraftPlace } from '@/state/drafts';
+
+import { useDictation } from '../../data/useDictation';
+import { useDraftPhoto } from '../../data/useDraftPhoto';
+import { isSendable } from '../../logic/draft';
+import { DeviceNotice, type DeviceProblem } from './DeviceNotice';
+import { DictationButtons } from './DictationButtons';
+import { DraftField } from './DraftField';
+import { LengthNote } from './LengthNote';
+import { PhotoButton } from './PhotoButton';
+import { PhotoPreview } from './PhotoPreview';
+import { SignKeys } from './SignKeys';
+import { useCursor } from './useCursor';
+
+type Props = {
+  place: DraftPlace;
+  subjectKey: SubjectKey | null;
+  /** A chat's composer has its own Send. A new question's has more room, and Start below it. */
+  send?: { onPress: () => void; waiting: boolean };
+};
+
+/** Reads the draft itself, so that typing draws nothing but the composer again. */
+export function Composer({ place, subjectKey, send }: Props) {
+  const styles = useStyles();
+  const { t } = useTranslation('tutor');
+  const online = useIsOnline();
+  const draft = useDraft(place);
+  const text = draft?.text ?? '';
+  const roomy = !send;
+
+  const [problem, setProblem] = useState<DeviceProblem | null>(null);
+  const dictation = useDictation(place, setProblem);
+  const photo = useDraftPhoto(place, setProblem);
+  const { field, insert } = useCursor(text, (typed) => {
+    dictation.interrupt();
+    setProblem(null);
+    editDraft(place, { text: typed });
+  });
+
+  const keys = <SignKeys subjectKey={subjectKey} onPress={insert} />;
+  return (
+    <View style={styles.composer}>
+      {draft?.photo && <PhotoPreview photo={draft.photo} onRemove={photo.remove} />}
+      <View style={styles.row}>
+        <DraftField
+          {...field}
+          roomy={roomy}
+          aria-label={t(`composer.${place.screen}.label`)}
+          placeholder={t(
+            dictation.listening ? 'dictation.listening' : `composer.${place.screen}.placeholder`
+          )}
+        />
+        {send && (
+          <IconButton
+            icon="arrow-up"
+            label={t('composer.send')}
+            variant="solid"
+            tone="blue"
+            disabled={!online || send.waiting || !isSendable(draft)}
+            onPress={() => {
+              dictation.interrupt();
+              setProblem(null);
+              send.onPress();
+            }}
+          />
+        )}
+      </View>
+      <LengthNote text={text} />
+      {roomy && keys}
+      <View style={[styles.row, roomy && styles.wrapping]}>
+        <PhotoButton roomy={roomy} onPick={photo.pick} />
+        <DictationButtons
+          roomy={roomy}
+          listening={dictation.listening}
+          onPress={dictation.toggle}
+        />
+        {!roomy && keys}
+      </View>
+      {problem && <DeviceNotice problem={problem} />}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  composer: { gap: space.sm },
+  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
+  wrapping: { flexWrap: 'wrap' },
+}));

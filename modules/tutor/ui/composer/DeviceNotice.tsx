@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { Notice } from '@/components/feedback/Notice';
+import { useServices } from '@/lib/services';
+import { showToast } from '@/state/toast';
+
+import type { SpeechProblem } from '../../data/useDictation';
+import type { PhotoProblem } from '../../data/useDraftPhoto';
+
+export type DeviceProblem = SpeechProblem | PhotoProblem;
+
+type Props = { problem: DeviceProblem };
+
+/** Says why the microphone or camera gave nothing. Only a refusal can be undone in settings. */
+export function DeviceNotice({ problem }: Props) {
+  const { t } = useTranslation('tutor', { keyPrefix: 'device' });
+  const { links } = useServices();
+
+  const openSettings = async () => {
+    const { status } = await links.openSettings();
+    if (status === 'failed') showToast(t('settingsFailed'), 'error');
+  };
+  return (
+    <Notice
+      tone="amber"
+      icon={problem.startsWith('speech') ? 'mic-off' : 'camera-off'}
+      message={t(problem)}
+      action={
+        problem.endsWith('denied') ? { label: t('openSettings'), onPress: openSettings } : undefined
+      }
+    />
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+
+import { TutorFace } from '@/components/art/TutorFace';
+import { QueryView } from '@/components/feedback/QueryView';
+import { Hero } from '@/components/layout/Hero';
+import { Screen } from '@/components/layout/Screen';
+import { Text } from '@/components/Text';
+import { useRefresh } from '@/lib/useRefresh';
+import { subjectsQuery, useSubjects } from '@/modules/subjects/data/useSubjects';
+import { useSignedInChild } from '@/state/sign-in';
+
+import { profileQuery, useProfile } from '../../data/useProfile';
+import { OpenSessionCard } from './OpenSessionCard';
+import { ProfileMenu } from './ProfileMenu';
+import { SubjectGrid } from './SubjectGrid';
+
+const QUERY_KEYS = [profileQuery.queryKey, subjectsQuery.queryKey];
+
+export function SubjectPickerScreen() {
+  const { t } = useTranslation('tutor', { keyPrefix: 'home' });
+  const refresh = useRefresh(QUERY_KEYS);
+  const subjects = useSubjects();
+  const profile = useProfile();
+  const child = useSignedInChild();
+  const name = profile?.name ?? child?.name ?? '';
+
+  return (
+    <Screen
+      width="wide"
+      onRefresh={refresh}
+      hero={
+        <Hero
+          leading={<TutorFace size={56} mood="happy" />}
+          title={t('greeting', { name })}
+          subtitle={t('prompt')}
+          actions={<ProfileMenu name={name} />}
+        >
+          {profile?.openSession && <OpenSessionCard session={profile.openSession} />}
+        </Hero>
+      }
+    >
+      <Text role="heading" variant="header">
+        {t('subjects')}
+      </Text>
+      <QueryView query={subjects}>{(list) => <SubjectGrid subjects={list} />}</QueryView>
+    </Screen>
+  );
+}
