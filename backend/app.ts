@@ -10,6 +10,7 @@ import { requestLog } from './middleware/request-log.ts';
 import { authRoutes } from './modules/auth/routes.ts';
 import { childrenRoutes } from './modules/children/routes.ts';
 import { familyRoutes } from './modules/family/routes.ts';
+import { legalRoutes } from './modules/legal/routes.ts';
 import { mediaRoutes } from './modules/media/routes.ts';
 import { subjectRoutes } from './modules/subjects/routes.ts';
 import { summaryRoutes } from './modules/summary/routes.ts';
@@ -35,6 +36,7 @@ export const createApp = (deps: Deps) =>
     .route('/', summaryRoutes(deps))
     .route('/', mediaRoutes(deps))
     .route('/', supportRoutes(deps))
+    .route('/', legalRoutes(deps))
     .route('/', billingRoutes(deps))
     .route('/', deviceRoutes(deps));
 
