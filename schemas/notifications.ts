@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { Locale } from './languages.ts';
+import type { Outcome } from './sessions.ts';
 
 export const platformSchema = z.enum(['ios', 'android']);
 export type Platform = z.infer<typeof platformSchema>;
@@ -18,3 +20,19 @@ export const notificationTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('trial'), sessionsLeft: z.int() }),
 ]);
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
+
+/** A notification names an outcome as the transcript's badge does. */
+export const OUTCOME_NAMES: Record<Locale, Record<Outcome, string>> = {
+  en: {
+    solved_alone: 'Solved alone',
+    solved_with_hints: 'Solved with hints',
+    revealed: 'Answer revealed',
+    abandoned: 'Not finished',
+  },
+  uk: {
+    solved_alone: 'Самостійно',
+    solved_with_hints: 'З підказками',
+    revealed: 'Відповідь відкрито',
+    abandoned: 'Не завершено',
+  },
+};

@@ -1,8 +1,7 @@
 import type { Family } from '../../../schemas/family.ts';
-import { LABELS } from '../../../schemas/labels.ts';
-import type { NotificationTarget } from '../../../schemas/notifications.ts';
+import { OUTCOME_NAMES, type NotificationTarget } from '../../../schemas/notifications.ts';
 import type { Outcome } from '../../../schemas/sessions.ts';
-import type { SubjectKey } from '../../../schemas/subjects.ts';
+import { SUBJECT_NAMES, type SubjectKey } from '../../../schemas/subjects.ts';
 import type { Tally } from '../../../schemas/summary.ts';
 import { DAY } from '../../clock.ts';
 import type { Sql } from '../../db/database.ts';
@@ -40,9 +39,8 @@ const findSession = (sql: Sql, sessionId: string) =>
 async function aboutSessionEnd({ db }: Deps, { locale }: Recipient, sessionId: string) {
   const session = await findSession(db, sessionId);
   if (!session?.outcome) return undefined;
-  const { subjects, outcomes } = LABELS[locale];
-  const subject = session.key ? subjects[session.key] : session.subject;
-  return WORDING[locale].sessionEnd(session.child, subject, outcomes[session.outcome]);
+  const subject = session.key ? SUBJECT_NAMES[locale][session.key] : session.subject;
+  return WORDING[locale].sessionEnd(session.child, subject, OUTCOME_NAMES[locale][session.outcome]);
 }
 
 async function aboutSafety({ db }: Deps, { locale }: Recipient, sessionId: string) {

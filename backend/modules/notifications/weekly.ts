@@ -18,7 +18,6 @@ async function closeWeek(tx: Sql, { id, weeklyDueAt, timezone }: DueFamily, now:
   if (perChild.length === 0) return;
 
   const byId = Object.fromEntries(perChild.map((child) => [child.childId, child]));
-  // A parent who flies west meets the same Monday 08:00 twice.
   const { affectedRows: isNew } = await tx.run(
     'INSERT IGNORE INTO weekly_summaries (familyId, weekStart, perChild) VALUES (?)',
     [[id, week.weekStart, JSON.stringify(byId)]]
