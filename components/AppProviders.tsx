@@ -5,6 +5,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState, type ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
+import { watchRevocations } from '@/lib/api/revocations';
 import { watchConnection } from '@/lib/connection';
 import { queryClient } from '@/lib/query-client';
 import { ServicesProvider, type Services } from '@/lib/services';
@@ -20,6 +21,7 @@ export function AppProviders({ services, children }: Props) {
   const [ready, setReady] = useState(false);
 
   useEffect(() => watchConnection(), []);
+  useEffect(() => watchRevocations(services.secureStore), [services]);
   useEffect(() => {
     // Whichever of these fails, the app still opens: in the system's font, or signed out.
     void Promise.allSettled([

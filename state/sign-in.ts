@@ -2,8 +2,8 @@ import { randomUUID } from 'expo-crypto';
 import { Image } from 'expo-image';
 import { create } from 'zustand';
 
-import { api } from '@/lib/api';
-import { bearer, setCredentials } from '@/lib/api/transport';
+import { revoke } from '@/lib/api/revocations';
+import { setCredentials } from '@/lib/api/transport';
 import { openSavedQueries } from '@/lib/query-client';
 import type { Services } from '@/lib/services';
 
@@ -65,16 +65,10 @@ export async function signIn(
   useSignIn.setState({ person, endedFor: null });
 }
 
-/** Has the server end a token, and the notifications that went to its device. */
-export function revoke(token: string) {
-  api.auth.signout.$post({}, { headers: bearer(token) }).catch(() => undefined);
-}
-
-/** Works offline too: the device forgets the token whether or not the server hears of it. */
+/** Takes effect at once, offline too. */
 export async function signOut(services: Services) {
   const token = active?.token;
-  await forget(services, null);
-  if (token) revoke(token);
+  await Promise.all([forget(services, null), token && revoke(services.secureStore, token)]);
 }
 
 /** For the child's screens. Null only in the moment between a sign-out and their closing. */

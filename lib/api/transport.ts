@@ -40,7 +40,10 @@ async function exchange(url: string, init: RequestInit | undefined) {
 /** A `fetch` that resolves only with a whole, successful reply, and else throws an `ApiError`. */
 export async function send(url: string, init?: RequestInit): Promise<Response> {
   if (!isOnline()) throw new ApiError('offline');
-  const sender = credentials;
+  // A request may bear a token that is not the signed-in person's, such as one being revoked.
+  const bearsOwnToken =
+    new Headers(init?.headers).get('Authorization') === authHeaders().Authorization;
+  const sender = bearsOwnToken ? credentials : null;
   const { ok, status, body } = await exchange(url, init);
 
   // A late reply must not reach the screens or the cache of whoever signed in next.

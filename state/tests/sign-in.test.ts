@@ -4,17 +4,19 @@ import { onlineManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 
 import { api, unwrap } from '@/lib/api';
+import { watchRevocations } from '@/lib/api/revocations';
 import { queryClient } from '@/lib/query-client';
 import { fakeApi, refusal } from '@/tests/app/fake-api';
 import { fakeServices } from '@/tests/app/fake-services';
 
 import { restoreSignIn, SIGN_IN_KEY, signIn, signOut, useSignIn } from '../sign-in';
 
-const services = fakeServices();
+let services;
 const settle = () => jest.advanceTimersByTimeAsync(3000);
 
 beforeEach(async () => {
   jest.useFakeTimers();
+  services = fakeServices();
   fakeApi({});
   await signIn(services, 'first-token', { role: 'parent' });
 });
@@ -25,7 +27,7 @@ afterEach(async () => {
   await settle();
 });
 
-test('signing out offline leaves no token, chat or photo behind', async () => {
+test('signing out offline leaves no sign-in, chat or photo behind', async () => {
   const clearPhotos = jest.spyOn(Image, 'clearDiskCache');
   queryClient.setQueryData(['transcript'], 'saved');
   await settle();
@@ -43,6 +45,29 @@ test('signing out offline leaves no token, chat or photo behind', async () => {
   expect(clearPhotos).toHaveBeenCalled();
   expect(services.push.clear).toHaveBeenCalled();
 });
+
+test.each([
+  ['accepts', {}],
+  ['no longer knows', refusal('signed_out')],
+])(
+  'an offline sign-out is sent once, on reconnecting, to a server that %s it',
+  async (_, reply) => {
+    const { sent } = fakeApi({ 'POST /auth/signout': reply });
+    onlineManager.setOnline(false);
+    await signOut(services);
+    await signIn(services, 'second-token', { role: 'child', id: 'mia', name: 'Mia' });
+    const stop = watchRevocations(services.secureStore);
+
+    for (const online of [false, true, false, true]) {
+      onlineManager.setOnline(online);
+      await settle();
+    }
+    stop();
+
+    expect(sent('POST /auth/signout')).toMatchObject([{ authorization: 'Bearer first-token' }]);
+    expect(useSignIn.getState().person).toMatchObject({ name: 'Mia' });
+  }
+);
 
 test('only the server’s own refusal of the token signs someone out', async () => {
   fakeApi({ 'GET /family': () => new Response('Log in to this Wi-Fi', { status: 401 }) });

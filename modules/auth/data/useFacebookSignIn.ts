@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { api, ApiError, unwrap } from '@/lib/api';
+import { revoke } from '@/lib/api/revocations';
 import { bearer } from '@/lib/api/transport';
 import { useServices } from '@/lib/services';
 import { rememberFacebookFamily, usePreferences } from '@/state/preferences';
-import { revoke } from '@/state/sign-in';
 
 import { useParentSignIn } from './useParentSignIn';
 
@@ -13,7 +13,7 @@ import { useParentSignIn } from './useParentSignIn';
  * last one back, the sign-in is held until they keep or drop it.
  */
 export function useFacebookSignIn() {
-  const { facebook } = useServices();
+  const { facebook, secureStore } = useServices();
   const { defaults, enter } = useParentSignIn();
 
   const attempt = useMutation({
@@ -41,5 +41,10 @@ export function useFacebookSignIn() {
     attempt.reset();
   };
 
-  return { attempt, sameAccount: Boolean(attempt.data), keep: settle(enter), drop: settle(revoke) };
+  return {
+    attempt,
+    sameAccount: Boolean(attempt.data),
+    keep: settle(enter),
+    drop: settle((token) => revoke(secureStore, token)),
+  };
 }
