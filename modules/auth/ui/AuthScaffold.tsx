@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
+import { Mark } from '@/components/art/Mark';
 import { OfflineBanner } from '@/components/feedback/OfflineBanner';
 import { IconButton } from '@/components/forms/IconButton';
 import { Backdrop } from '@/components/layout/Backdrop';
@@ -17,7 +18,8 @@ import { makeStyles, useIsTablet } from '@/lib/theme';
 type Props = {
   title: string;
   subtitle?: string;
-  picture: ReactNode;
+  /** Drawn as large as the screen allows. The mark, unless given. */
+  picture?: (size: number) => ReactNode;
   /** More under the title, shown only where there is room. */
   extra?: ReactNode;
   back?: Href;
@@ -32,15 +34,19 @@ export function AuthScaffold({ title, subtitle, picture, extra, back, corner, ch
   const styles = useStyles();
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
-  const sideBySide = useIsTablet() && width > height;
+  const isTablet = useIsTablet();
+  const sideBySide = isTablet && width > height;
   const roomy = sideBySide || height >= ROOMY_HEIGHT;
+  const pictureSize = Math.round(height * (isTablet ? 0.17 : 0.115));
 
   return (
     <Backdrop gradient="green" style={styles.fill}>
       <LightStatusBar />
       <SafeAreaView style={styles.fill}>
         <Scroller>
-          <OfflineBanner style={styles.edge} />
+          <Column>
+            <OfflineBanner style={styles.edge} />
+          </Column>
           {corner ? <View style={[styles.edge, styles.corner]}>{corner}</View> : null}
           <View style={[styles.stage, sideBySide && styles.sideBySide]}>
             {back !== undefined && (
@@ -54,7 +60,7 @@ export function AuthScaffold({ title, subtitle, picture, extra, back, corner, ch
               </View>
             )}
             <Column width="form" style={[styles.greeting, sideBySide && styles.fill]}>
-              {picture}
+              {picture ? picture(pictureSize) : <Mark size={pictureSize} />}
               <Text
                 role="heading"
                 variant={roomy ? 'display' : 'title'}
@@ -65,7 +71,7 @@ export function AuthScaffold({ title, subtitle, picture, extra, back, corner, ch
                 {title}
               </Text>
               {subtitle ? (
-                <Text color="onSolid" center>
+                <Text color="onSolid" center style={styles.subtitle}>
                   {subtitle}
                 </Text>
               ) : null}
@@ -93,6 +99,7 @@ const useStyles = makeStyles(({ colors, space, radius, shadow }) => ({
   sideBySide: { flexDirection: 'row', gap: space.xxl * 2, paddingHorizontal: space.xxl * 2 },
   greeting: { alignItems: 'center', gap: space.xs },
   title: { alignSelf: 'stretch', marginTop: space.xs },
+  subtitle: { maxWidth: 320 },
   card: {
     gap: space.md,
     padding: space.lg,

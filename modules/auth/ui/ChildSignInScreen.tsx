@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { TutorFace } from '@/components/art/TutorFace';
 import { Notice } from '@/components/feedback/Notice';
 import { isApiError } from '@/lib/api';
 
@@ -16,12 +15,7 @@ export function ChildSignInScreen() {
   const step = familyCode && !codeChanged ? 'picker' : 'code';
 
   return (
-    <AuthScaffold
-      back="/"
-      picture={<TutorFace size={72} mood={step === 'code' ? 'happy' : 'curious'} />}
-      title={t(`${step}.title`)}
-      subtitle={t(`${step}.subtitle`)}
-    >
+    <AuthScaffold back="/" title={t(`${step}.title`)} subtitle={t(`${step}.subtitle`)}>
       {codeChanged && <Notice tone="amber" message={t('code.changed')} />}
       {step === 'code' ? <FamilyCodeForm /> : <ChildPicker roster={roster} />}
     </AuthScaffold>

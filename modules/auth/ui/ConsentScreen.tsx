@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TutorFace } from '@/components/art/TutorFace';
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
 import { Button } from '@/components/forms/Button';
 import { IconDisc } from '@/components/layout/IconDisc';
@@ -39,11 +38,7 @@ export function ConsentScreen() {
   };
 
   return (
-    <AuthScaffold
-      picture={<TutorFace size={64} mood="happy" />}
-      title={t('consent.title')}
-      subtitle={t('consent.subtitle')}
-    >
+    <AuthScaffold title={t('consent.title')} subtitle={t('consent.subtitle')}>
       {family && <NewFamilyCode code={family.familyCode} />}
       {FACTS.map(({ key, ...disc }) => (
         <View key={key} style={styles.fact}>

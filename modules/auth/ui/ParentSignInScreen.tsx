@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 
-import { Mark } from '@/components/art/Mark';
 import { useServices } from '@/lib/services';
 import { TRIAL_SESSIONS } from '@/schemas/limits';
 
@@ -16,7 +15,6 @@ export function ParentSignInScreen() {
   return (
     <AuthScaffold
       back="/"
-      picture={<Mark />}
       title={t('parent.title')}
       subtitle={t('parent.subtitle', { count: TRIAL_SESSIONS })}
     >

@@ -36,7 +36,7 @@ export function PinEntry({ familyCode, child }: Props) {
   return (
     <AuthScaffold
       back="/sign-in/child"
-      picture={<Avatar name={child.name} size={64} ringed />}
+      picture={(size) => <Avatar name={child.name} size={size} ringed />}
       title={child.name}
       subtitle={locked ? undefined : t('pin.prompt')}
     >

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TutorFace } from '@/components/art/TutorFace';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/lib/theme';
 
@@ -16,11 +15,8 @@ export function SampleChat() {
           {t('welcome.sampleQuestion')}
         </Text>
       </View>
-      <View style={styles.tutor}>
-        <TutorFace size={36} />
-        <View style={[styles.bubble, styles.reply]}>
-          <Text color="onSolid">{t('welcome.sampleReply')}</Text>
-        </View>
+      <View style={[styles.bubble, styles.reply]}>
+        <Text color="onSolid">{t('welcome.sampleReply')}</Text>
       </View>
     </View>
   );
@@ -29,7 +25,7 @@ export function SampleChat() {
 const useStyles = makeStyles(({ colors, tones, space, radius }) => ({
   chat: {
     width: '100%',
-    maxWidth: 330,
+    maxWidth: 310,
     gap: space.sm,
     marginTop: space.xl,
     marginBottom: space.sm,
@@ -40,9 +36,9 @@ const useStyles = makeStyles(({ colors, tones, space, radius }) => ({
     borderBottomRightRadius: space.xs,
     backgroundColor: tones.blue.solid,
   },
-  tutor: { maxWidth: '90%', flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   reply: {
-    flexShrink: 1,
+    maxWidth: '80%',
+    alignSelf: 'flex-start',
     borderWidth: 1,
     borderColor: colors.glassEdge,
     borderBottomLeftRadius: space.xs,

@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Mark } from '@/components/art/Mark';
 import { Notice } from '@/components/feedback/Notice';
 import { SegmentedControl } from '@/components/forms/SegmentedControl';
 import { IconDisc } from '@/components/layout/IconDisc';
@@ -20,7 +19,6 @@ export function WelcomeScreen() {
 
   return (
     <AuthScaffold
-      picture={<Mark size={88} />}
       title="Askling"
       subtitle={t('welcome.tagline')}
       extra={<SampleChat />}
