@@ -1,4 +1,5 @@
-import { LABELS } from '@/schemas/labels';
+import { OUTCOME_NAMES } from '@/schemas/notifications';
+import { SUBJECT_NAMES } from '@/schemas/subjects';
 
 export const common = {
   back: 'Back',
@@ -32,7 +33,8 @@ export const common = {
     confirm: 'Discard',
     keep: 'Keep editing',
   },
-  ...LABELS.en,
+  outcomes: OUTCOME_NAMES.en,
+  subjects: SUBJECT_NAMES.en,
   time: {
     today: 'today',
     yesterday: 'yesterday',

@@ -1,4 +1,5 @@
-import { LABELS } from '@/schemas/labels';
+import { OUTCOME_NAMES } from '@/schemas/notifications';
+import { SUBJECT_NAMES } from '@/schemas/subjects';
 
 import type { Ukrainian } from '../ukrainian';
 
@@ -34,7 +35,8 @@ export const common: Ukrainian<'common'> = {
     confirm: 'Не зберігати',
     keep: 'Редагувати далі',
   },
-  ...LABELS.uk,
+  outcomes: OUTCOME_NAMES.uk,
+  subjects: SUBJECT_NAMES.uk,
   time: {
     today: 'сьогодні',
     yesterday: 'учора',
