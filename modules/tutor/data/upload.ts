@@ -11,8 +11,11 @@ const KEY_TRUSTED_MS = 30 * 60 * 1000;
 export const uploadQuery = (photos: Photos, photo: DraftPhoto) =>
   queryOptions({
     queryKey: ['upload', photo.id],
-    queryFn: async () =>
-      unwrap(api.media.$post({ form: { file: await photos.toFormPart(photo) } })),
+    queryFn: async () => {
+      // Any blob in a form reaches the server as a file.
+      const file = (await photos.toFormPart(photo)) as File;
+      return unwrap(api.media.$post({ form: { file } }));
+    },
     staleTime: KEY_TRUSTED_MS,
     networkMode: 'always',
     refetchOnReconnect: true,

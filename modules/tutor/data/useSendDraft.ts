@@ -39,7 +39,7 @@ export function useSendDraft(place: DraftPlace, deliver: Deliver) {
       const message = { id, text, inputMode: inputModeOf(draft) };
       if (!photo) return deliver(message, draft);
       // The photo's preview explains a failed upload itself.
-      const upload = await queryClient.fetchQuery(uploadQuery(photos, photo)).catch(() => null);
+      const upload = await queryClient.query(uploadQuery(photos, photo)).catch(() => null);
       return upload && deliver({ ...message, ...upload }, draft);
     },
     onSettled: (turn, _error, { photo }) => {
