@@ -10,10 +10,12 @@ type Props = {
   /** Makes the chip one of a set of choices. Without it, the chip is a button. */
   selected?: boolean;
   icon?: IconName;
+  /** For a label of a character or two, so that a row of them lines up. */
+  round?: boolean;
   disabled?: boolean;
 };
 
-export function Chip({ label, selected, icon, ...props }: Props) {
+export function Chip({ label, selected, icon, round, ...props }: Props) {
   const styles = useStyles();
   const color = selected ? 'onSolid' : 'text';
   return (
@@ -22,7 +24,7 @@ export function Chip({ label, selected, icon, ...props }: Props) {
       {...props}
       role={selected === undefined ? 'button' : 'radio'}
       aria-checked={selected}
-      style={[styles.chip, selected && styles.selected]}
+      style={[styles.chip, round && styles.round, selected && styles.selected]}
     >
       {icon && <Icon name={icon} size={16} color={color} />}
       <Text variant="label" color={color} style={styles.label}>
@@ -47,6 +49,7 @@ const useStyles = makeStyles(({ colors, tones, space, radius, size }) => ({
     borderRadius: radius.panel,
     backgroundColor: colors.card,
   },
+  round: { paddingHorizontal: space.xs },
   selected: { borderColor: tones.green.solid, backgroundColor: tones.green.solid },
   label: { flexShrink: 1 },
 }));

@@ -4,11 +4,7 @@ export const children = {
   title: 'Children',
   welcome: 'Welcome to Askling',
   add: 'Add child',
-  totals: {
-    recent: 'Sessions in\u00A07\u00A0days',
-    alone: 'Solved alone in\u00A0all',
-    help: 'With help in\u00A0all',
-  },
+  totals: { sessions: 'Total sessions', alone: 'Solved alone', help: 'With help' },
   counts: {
     alone: '{{alone}} alone',
     help: '{{help}} with help',

@@ -8,11 +8,7 @@ export const children: Ukrainian<'children'> = {
   title: 'Діти',
   welcome: 'Вітаємо в Askling',
   add: 'Додати дитину',
-  totals: {
-    recent: 'Занять за\u00A07\u00A0днів',
-    alone: 'Усього самостійно',
-    help: 'Усього з\u00A0допомогою',
-  },
+  totals: { sessions: 'Усіх занять', alone: 'Самостійно', help: 'З допомогою' },
   counts: {
     alone: '{{alone}} самостійно',
     help: '{{help}} з допомогою',

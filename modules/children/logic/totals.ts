@@ -5,9 +5,8 @@ const sum = (counts: number[]) => counts.reduce((total, count) => total + count,
 export const sessionsIn = (days: Child['recentDays']) => sum(days.map(({ sessions }) => sessions));
 
 export function familyTotals(children: Child[]) {
-  return {
-    recent: sessionsIn(children.flatMap(({ recentDays }) => recentDays)),
-    alone: sum(children.map(({ aloneCount }) => aloneCount)),
-    help: sum(children.map(({ helpCount }) => helpCount)),
-  };
+  const alone = sum(children.map(({ aloneCount }) => aloneCount));
+  const help = sum(children.map(({ helpCount }) => helpCount));
+  const unfinished = sum(children.map(({ abandonedCount }) => abandonedCount));
+  return { sessions: alone + help + unfinished, alone, help };
 }

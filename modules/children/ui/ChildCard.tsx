@@ -24,7 +24,7 @@ export function ChildCard({ child }: Props) {
   const { id, name, lastStudiedAt, lockedUntil } = child;
 
   return (
-    <Card aria-label={name} style={styles.card}>
+    <Card aria-label={name}>
       <View style={styles.head}>
         <Avatar name={name} />
         <View style={styles.titles}>
@@ -72,8 +72,7 @@ export function ChildCard({ child }: Props) {
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
-  card: { flexGrow: 1 },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   titles: { flex: 1 },
-  rule: { height: 1, marginTop: 'auto', backgroundColor: colors.divider },
+  rule: { height: 1, backgroundColor: colors.divider },
 }));

@@ -7,6 +7,7 @@ import { Button } from '@/components/forms/Button';
 import { CardGrid } from '@/components/layout/CardGrid';
 import { Hero } from '@/components/layout/Hero';
 import { Screen } from '@/components/layout/Screen';
+import { useIsTablet } from '@/lib/theme';
 import { useRefresh } from '@/lib/useRefresh';
 import { familyQuery } from '@/modules/auth/data/useFamily';
 import { alertsQuery } from '@/modules/transcripts/data/useAlerts';
@@ -22,6 +23,7 @@ const SHOWN = [childrenQuery.queryKey, alertsQuery.queryKey, familyQuery.queryKe
 
 export function ChildrenScreen() {
   const { t } = useTranslation('children');
+  const isTablet = useIsTablet();
   const query = useChildren();
   const refresh = useRefresh(SHOWN);
   const totals = query.data?.length ? familyTotals(query.data) : undefined;
@@ -35,16 +37,23 @@ export function ChildrenScreen() {
     <Hero
       title={t('title')}
       subtitle={query.data?.length === 0 ? t('welcome') : undefined}
-      actions={totals && <Button {...addChild} variant="glass" compact />}
+      actions={
+        totals && (
+          <>
+            {isTablet && <HandOverButton />}
+            <Button {...addChild} variant="glass" compact />
+          </>
+        )
+      }
       stats={
         totals && [
-          { icon: 'calendar', value: totals.recent, label: t('totals.recent') },
+          { icon: 'message-circle', value: totals.sessions, label: t('totals.sessions') },
           { icon: 'star', value: totals.alone, label: t('totals.alone') },
           { icon: 'life-buoy', value: totals.help, label: t('totals.help') },
         ]
       }
     >
-      {totals && <HandOverButton />}
+      {totals && !isTablet && <HandOverButton />}
     </Hero>
   );
 

@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { ConfirmDialog } from '@/components/feedback/ConfirmDialog';
 import { Button } from '@/components/forms/Button';
-import { useIsTablet } from '@/lib/theme';
 import { useHandOver } from '@/modules/auth/data/useHandOver';
 
 export function HandOverButton() {
@@ -14,11 +12,11 @@ export function HandOverButton() {
   return (
     <>
       <Button
+        compact
         label={t('handOver.action')}
         icon="smile"
         variant="glass"
         onPress={() => setAsking(true)}
-        style={useIsTablet() && styles.fitted}
       />
       <ConfirmDialog
         visible={asking}
@@ -35,5 +33,3 @@ export function HandOverButton() {
     </>
   );
 }
-
-const styles = StyleSheet.create({ fitted: { alignSelf: 'flex-start' } });

@@ -42,6 +42,7 @@ export function TutoringFields({ control }: Props) {
           <Chip
             key={String(value)}
             label={value === null ? t('form.noGrade') : String(value)}
+            round={value !== null}
             selected={value === grade.value}
             onPress={() => grade.onChange(value)}
           />

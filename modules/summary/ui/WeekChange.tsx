@@ -20,8 +20,8 @@ export function WeekChange({ summary: { total, weekBefore, laterWeek } }: Props)
 
   // Less is grey, not red: a quiet week is no failure.
   function pillFor(change: number) {
-    if (change > 0) return <Pill tone="green" icon="arrow-up" label={`+${change}`} />;
-    if (change < 0) return <Pill icon="arrow-down" label={`−${-change}`} />;
+    if (change > 0) return <Pill tone="green" icon="trending-up" label={`+${change}`} />;
+    if (change < 0) return <Pill icon="trending-down" label={`−${-change}`} />;
     return <Pill label={t('change.same')} />;
   }
 

@@ -17,7 +17,7 @@ export function SessionCard({ session, when, ...card }: Props) {
       {...card}
       leading={<SubjectDrawing subjectKey={session.subject.key} size={44} />}
       title={session.question || t('noQuestion')}
-      subtitle={[session.childName, subjectName(session.subject), when].join(' · ')}
+      subtitle={[session.childName, subjectName(session.subject), when].join('\u00A0· ')}
     >
       <SessionPills session={session} />
     </ListCard>
