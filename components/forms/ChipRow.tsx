@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { makeStyles } from '@/lib/theme';
@@ -9,11 +9,21 @@ type Props = {
   role?: 'group' | 'radiogroup';
   /** Wrap onto more lines, as in a form. Otherwise the row scrolls from edge to edge. */
   wrap?: boolean;
+  /** Where the chosen chip starts. The row scrolls to keep it in view. */
+  chosenAt?: number;
   children: ReactNode;
 };
 
-export function ChipRow({ label, role = 'group', wrap, children }: Props) {
+// Shows the end of the chip before the chosen one.
+const LEAD_IN = 120;
+
+export function ChipRow({ label, role = 'group', wrap, chosenAt, children }: Props) {
   const styles = useStyles();
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  useEffect(() => {
+    if (chosenAt !== undefined) scroller.current?.scrollTo({ x: Math.max(0, chosenAt - LEAD_IN) });
+  }, [chosenAt]);
+
   const chips = (
     <View role={role} aria-label={label} style={[styles.row, wrap ? styles.wrap : styles.inset]}>
       {children}
@@ -22,6 +32,7 @@ export function ChipRow({ label, role = 'group', wrap, children }: Props) {
   if (wrap) return chips;
   return (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -7,12 +7,15 @@ import { TextField, type TextFieldProps } from './TextField';
 type Props<Values extends FieldValues, Parsed> = Omit<TextFieldProps, 'value' | 'ref'> & {
   control: Control<Values, unknown, Parsed>;
   name: FieldPath<Values>;
+  /** Another field to check again when this one changes. */
+  deps?: FieldPath<Values>;
 };
 
 /** A text field bound to a form. The schema's complaint comes first, then the `error` handed in. */
 export function FormField<Values extends FieldValues, Parsed>({
   control,
   name,
+  deps,
   error,
   onChangeText,
   ...props
@@ -20,7 +23,7 @@ export function FormField<Values extends FieldValues, Parsed>({
   const {
     field: { ref, value, onChange, onBlur },
     fieldState,
-  } = useController({ control, name });
+  } = useController({ control, name, rules: { deps } });
   const validationMessage = useValidationMessage();
   return (
     <TextField

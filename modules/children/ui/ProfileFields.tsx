@@ -39,6 +39,7 @@ export function ProfileFields({ control, hasPin, pinError, onPinChange }: Props)
         {...PIN_INPUT}
         control={control}
         name="pin"
+        deps="pinAgain"
         label={t(`form.${pin}.label`)}
         hint={t(`form.${pin}.hint`)}
         error={pinError}

@@ -1,3 +1,6 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
 import { Chip } from '@/components/forms/Chip';
 import { ChipRow } from '@/components/forms/ChipRow';
 
@@ -11,12 +14,26 @@ type Props = {
   onChange: (id: string | undefined) => void;
 };
 
+const ALL = 'all';
+
 export function FilterChips({ label, allLabel, options, value, onChange }: Props) {
+  const [starts, setStarts] = useState<Record<string, number>>({});
+  const chosen = value ?? ALL;
   return (
-    <ChipRow role="radiogroup" label={label}>
-      <Chip label={allLabel} selected={!value} onPress={() => onChange(undefined)} />
-      {options?.map(({ id, name }) => (
-        <Chip key={id} label={name} selected={id === value} onPress={() => onChange(id)} />
+    <ChipRow role="radiogroup" label={label} chosenAt={starts[chosen]}>
+      {[{ id: ALL, name: allLabel }, ...(options ?? [])].map(({ id, name }) => (
+        <View
+          key={id}
+          onLayout={({ nativeEvent: { layout } }) =>
+            setStarts((known) => ({ ...known, [id]: layout.x }))
+          }
+        >
+          <Chip
+            label={name}
+            selected={id === chosen}
+            onPress={() => onChange(id === ALL ? undefined : id)}
+          />
+        </View>
       ))}
     </ChipRow>
   );
