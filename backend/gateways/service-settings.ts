@@ -17,14 +17,16 @@ export function addressSetting(usual: string) {
 
 /** Reads the file at start, so that a wrong key stops the server instead of the first purchase. */
 export const keyFileSetting = <Key>(wanted: string, read: (content: string) => Key) =>
-  z.string(wanted).transform((file, context) => {
-    try {
-      return read(readFileSync(resolve(ROOT, file), 'utf8'));
-    } catch {
-      context.addIssue(wanted);
-      return z.NEVER;
-    }
-  });
+  z
+    .string(wanted)
+    .transform((file): unknown => {
+      try {
+        return read(readFileSync(resolve(ROOT, file), 'utf8'));
+      } catch {
+        return undefined;
+      }
+    })
+    .pipe(z.custom<Key>((key) => key !== undefined, wanted));
 
 export const appleKeySetting = keyFileSetting('a readable .p8 key file from Apple', (pem) => {
   const key = createPrivateKey(pem);

@@ -7,6 +7,8 @@ type Table = 'notifications' | 'purchases';
 /** `tries` includes the present one, and `dueAt` is when the claim runs out. */
 export type Claim = { id: string; tries: number; dueAt: Date };
 
+type Work<Row> = (deps: Deps, row: Row & Claim) => Promise<void>;
+
 /** Longer than any work on a row. The rows of a killed process are due again after it. */
 const CLAIM_LIFETIME = MINUTE;
 const BATCH = 10;
@@ -35,10 +37,7 @@ function claim<Row extends Claim>({ db, clock }: Deps, table: Table) {
  * A job that hands each due row to `work`, which deletes it or sets its next `dueAt`. No connection
  * is held meanwhile, and rows that fall due are taken up while slow ones are still under way.
  */
-export function forDueRows<Row>(
-  table: Table,
-  work: (deps: Deps, row: Row & Claim) => Promise<void>
-) {
+export function forDueRows<Row>(table: Table, work: Work<Row>) {
   return async (deps: Deps, stopping?: AbortSignal) => {
     const underWay = new Set<Promise<void>>();
     const hasRoom = () => underWay.size + BATCH <= MAX_UNDER_WAY;
