@@ -12,10 +12,12 @@ import { childrenRoutes } from './modules/children/routes.ts';
 import { familyRoutes } from './modules/family/routes.ts';
 import { legalRoutes } from './modules/legal/routes.ts';
 import { mediaRoutes } from './modules/media/routes.ts';
+import { sessionRoutes } from './modules/sessions/routes.ts';
 import { subjectRoutes } from './modules/subjects/routes.ts';
 import { summaryRoutes } from './modules/summary/routes.ts';
 import { supportRoutes } from './modules/support/routes.ts';
 import { transcriptRoutes } from './modules/transcripts/routes.ts';
+import { tutorRoutes } from './modules/tutor/routes.ts';
 import { billingRoutes } from './modules/billing/routes.ts';
 import { deviceRoutes } from './modules/notifications/routes.ts';
 
@@ -32,6 +34,8 @@ export const createApp = (deps: Deps) =>
     .route('/', familyRoutes(deps))
     .route('/', childrenRoutes(deps))
     .route('/', subjectRoutes(deps))
+    .route('/', sessionRoutes(deps))
+    .route('/', tutorRoutes(deps))
     .route('/', transcriptRoutes(deps))
     .route('/', summaryRoutes(deps))
     .route('/', mediaRoutes(deps))

@@ -2,6 +2,7 @@ import type { Clock } from './clock.ts';
 import type { Database } from './db/database.ts';
 import type { Facebook } from './gateways/facebook.ts';
 import type { Mailer } from './gateways/mail.ts';
+import type { Model } from './gateways/model.ts';
 import type { PhotoStore } from './gateways/photo-folder.ts';
 import type { PushChannels } from './gateways/push/channel.ts';
 import type { Stores } from './gateways/stores/store.ts';
@@ -15,6 +16,7 @@ export type Deps = {
   clock: Clock;
   db: Database;
   mailer: Mailer;
+  model: Model;
   stores: Stores;
   push: PushChannels;
   photos: PhotoStore;

@@ -4,6 +4,7 @@ import { openDatabase } from './db/database.ts';
 import type { Deps } from './deps.ts';
 import { createFacebookGraph, facebookSettingsSchema } from './gateways/facebook.ts';
 import { createSmtpMailer, mailSettingsSchema } from './gateways/mail.ts';
+import { createModelClient, modelSettingsSchema } from './gateways/model.ts';
 import { createPhotoFolder } from './gateways/photo-folder.ts';
 import { createPushChannels } from './gateways/push/index.ts';
 import { createStores } from './gateways/stores/index.ts';
@@ -19,7 +20,9 @@ import {
 } from './settings.ts';
 import { runUntilSignalled } from './startup.ts';
 
-const requiredSettings = settingsSchema.extend(mailSettingsSchema.shape);
+const requiredSettings = settingsSchema
+  .extend(mailSettingsSchema.shape)
+  .extend(modelSettingsSchema.shape);
 
 await runUntilSignalled(async () => {
   const environment = readEnvironment();
@@ -30,6 +33,7 @@ await runUntilSignalled(async () => {
     log: createLog(),
     clock: systemClock,
     mailer: createSmtpMailer(settings),
+    model: createModelClient(settings),
     photos: createPhotoFolder(settings.MEDIA_DIR),
     facebook: facebookSettings && createFacebookGraph(facebookSettings, systemClock),
     stores: createStores(environment, systemClock),

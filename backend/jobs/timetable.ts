@@ -4,11 +4,13 @@ import { abandonUnsentPhotos, removeOwnerlessPhotos } from '../modules/media/swe
 import { deliverNotifications } from '../modules/notifications/deliver.ts';
 import { reportLapses } from '../modules/notifications/inactivity.ts';
 import { closeWeeks } from '../modules/notifications/weekly.ts';
+import { abandonIdleSessions } from '../modules/sessions/abandon-idle.ts';
 import { forgetExpired } from './forget-expired.ts';
 import type { Job } from './scheduler.ts';
 
 export const JOBS: Job[] = [
   { name: 'forget expired', everyMs: 10 * MINUTE, run: forgetExpired },
+  { name: 'abandon idle sessions', everyMs: 5 * SECOND, run: abandonIdleSessions },
   { name: 'abandon unsent photos', everyMs: 10 * MINUTE, run: abandonUnsentPhotos },
   { name: 'remove ownerless photos', everyMs: SECOND, run: removeOwnerlessPhotos },
   { name: 're-check purchases', everyMs: 5 * SECOND, run: recheckPurchases },

@@ -3,6 +3,7 @@ import { cors } from 'hono/cors';
 import { createApp } from '../../backend/app.ts';
 import { openDatabase } from '../../backend/db/database.ts';
 import type { Deps } from '../../backend/deps.ts';
+import { createModelClient, modelSettingsSchema } from '../../backend/gateways/model.ts';
 import { createPhotoFolder } from '../../backend/gateways/photo-folder.ts';
 import { listen } from '../../backend/listen.ts';
 import { createLog } from '../../backend/log.ts';
@@ -13,6 +14,7 @@ import { createMailbox } from './mailbox.ts';
 import { createMovableClock } from './movable-clock.ts';
 import { createPushRelay } from './push-relay.ts';
 import { createSandboxStore } from './sandbox-store.ts';
+import { standInTutor } from './tutor/index.ts';
 
 // Only pages on this machine may call the dev backend: its routes hand out sign-in codes.
 const LOCAL_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1)(:\d+)?$/;
@@ -34,6 +36,9 @@ export async function startDevBackend(environment: Environment, overrides: Parti
     log: createLog().child({}, { level: 'silent' }),
     clock: standIns.clock,
     mailer: standIns.mailbox,
+    model: environment.MODEL_URL
+      ? createModelClient({ ...settings, ...parseSettings(modelSettingsSchema, environment) })
+      : standInTutor,
     photos: createPhotoFolder(settings.MEDIA_DIR),
     facebook: facebookAccounts,
     stores: standIns.store.stores,

@@ -2,17 +2,18 @@ import type { Profile } from '../../../schemas/sessions.ts';
 import type { Sql } from '../../db/database.ts';
 import { ApiError, notFound } from '../../errors.ts';
 import { mayStartSession, sessionsUsedUp, type Plan } from '../billing/access.ts';
+import { hasConsented } from '../family/consent.ts';
 
 /** The signed-in child. */
 export type Pupil = { childId: string; familyId: string };
 
 /** What decides whether a family is tutored, and the columns of `families f` that hold it. */
-export type Standing = Plan & { consentedAt: Date | null };
+export type Standing = Plan & { consentVersion: number | null };
 export const STANDING_COLUMNS =
-  'f.consentedAt, f.trialSessionsUsed, f.subscriptionStatus, f.subscriptionExpiresAt';
+  'f.consentVersion, f.trialSessionsUsed, f.subscriptionStatus, f.subscriptionExpiresAt';
 
 export function newQuestionBlock(standing: Standing, now: Date): Profile['blockedBy'] {
-  if (!standing.consentedAt) return 'consent_needed';
+  if (!hasConsented(standing)) return 'consent_needed';
   return mayStartSession(standing, now) ? null : 'sessions_used_up';
 }
 

@@ -75,19 +75,10 @@ const toLesson = (row: LessonRow, history: Lesson['history']): Lesson => ({
   history,
 });
 
-async function requireAcceptable(tx: Sql, { message, childId }: TurnRequest, stored: number) {
-  if (message && stored >= MAX_SESSION_MESSAGES) {
-    throw new ApiError('rate_limited', `A session holds ${MAX_SESSION_MESSAGES} messages.`, {
-      reason: 'session_too_long',
-    });
-  }
-  if (!message?.imageKey) return;
-  const photo = await tx.one('SELECT 1 FROM photos WHERE imageKey = ? AND childId = ?', [
-    message.imageKey,
-    childId,
-  ]);
-  if (!photo) throw notFound('photo');
-}
+const sessionTooLong = () =>
+  new ApiError('rate_limited', `A session holds ${MAX_SESSION_MESSAGES} messages.`, {
+    reason: 'session_too_long',
+  });
 
 /** Lets a turn in, or finds it already stored. A refusal rolls back the lease and the limits. */
 export const admit = (deps: Deps, request: TurnRequest) =>
@@ -105,7 +96,7 @@ export const admit = (deps: Deps, request: TurnRequest) =>
     requireOpen(request, session);
     requireStanding(row, deps.clock.now(), { isNewQuestion: row.answerKey === null });
     if (!leaseHolder) throw turnInProgress();
-    await requireAcceptable(tx, request, history.length);
+    if (request.message && history.length >= MAX_SESSION_MESSAGES) throw sessionTooLong();
     await spendMessage(deps, request, tx);
     await spend(deps, MODEL_CALLS, request.familyId, tx);
     return { lesson: toLesson(row, history), leaseHolder };

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Sql } from '../../../db/database.ts';
 import type { Deps } from '../../../deps.ts';
-import { notFound } from '../../../errors.ts';
 import { lockPlan, takeSessionSlot } from '../../billing/access.ts';
+import { markPhotoSent } from '../../media/photos.ts';
 import { enqueue } from '../../notifications/outbox.ts';
 import { endSession } from '../../sessions/end-session.ts';
 import {
@@ -55,14 +55,6 @@ async function storeKey(tx: Sql, session: SessionRow, key: LessonKey, now: Date)
   ]);
 }
 
-async function keepPhoto(tx: Sql, childId: string, imageKey: string) {
-  const { affectedRows } = await tx.run(
-    'UPDATE photos SET sent = TRUE WHERE imageKey = ? AND childId = ?',
-    [imageKey, childId]
-  );
-  if (affectedRows === 0) throw notFound('photo');
-}
-
 async function storeProgress(tx: Sql, session: SessionRow, isFlagged: boolean, now: Date) {
   await tx.run(
     `UPDATE sessions s JOIN children c ON c.id = s.childId
@@ -102,7 +94,7 @@ export const commit = (deps: Deps, request: TurnRequest, lesson: Lesson, turn: P
     const session = { ...before, ...(!isUrgent && turn.progress), question };
     const messages = messagesOf(request, turn, now);
     if (turn.opened) await storeKey(tx, session, turn.opened.key, now);
-    if (message?.imageKey) await keepPhoto(tx, childId, message.imageKey);
+    if (message?.imageKey) await markPhotoSent(tx, childId, message.imageKey);
     await appendMessages(tx, sessionId, count, messages);
     await storeProgress(tx, session, turn.safety !== 'ok', now);
     if (isUrgent) await alertParent(tx, session, now);

@@ -1,6 +1,7 @@
 import type { Turn } from '../../../../schemas/sessions.ts';
 import type { Deps } from '../../../deps.ts';
 import { spend } from '../../limits/rate-limit.ts';
+import { takePhotoForTurn } from '../../media/photos.ts';
 import { MODEL_CALLS } from '../../sessions/limits.ts';
 import type { Lesson } from '../lesson.ts';
 import { admit, releaseLease } from './admit.ts';
@@ -10,11 +11,14 @@ import { playTurn } from './play.ts';
 import { revealLocked, turnId, type TurnRequest } from './request.ts';
 import { playReveal } from './reveal.ts';
 
-function play(deps: Deps, { message, familyId }: TurnRequest, lesson: Lesson) {
+function play(deps: Deps, { message, familyId, childId }: TurnRequest, lesson: Lesson) {
   const ask = createAsk({
     model: deps.model,
     timeoutMs: deps.settings.MODEL_TIMEOUT_MS,
-    readPhoto: (imageKey) => deps.photos.read(imageKey),
+    readPhoto: (imageKey) =>
+      imageKey === message?.imageKey
+        ? takePhotoForTurn(deps, childId, imageKey)
+        : deps.photos.read(imageKey),
     beforeExtraCall: () => spend(deps, MODEL_CALLS, familyId),
   });
   if (message) return playTurn(ask, lesson, message);

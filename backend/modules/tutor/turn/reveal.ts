@@ -1,4 +1,3 @@
-import { isBlank } from '../../../../schemas/fields.ts';
 import { statesAnswer } from '../../answers/index.ts';
 import { chatLanguage, languageOf } from '../language.ts';
 import { plainTurn, type KeyedLesson, type PlayedTurn } from '../lesson.ts';
@@ -17,7 +16,7 @@ export async function playReveal(ask: Ask, lesson: KeyedLesson): Promise<PlayedT
   const model = await ask(revealPrompt({ ...lesson, lessonLanguage: language }));
 
   const explanation = 'flag' in model ? '' : toSchoolbook(model.reply);
-  const isSound = key.kind === 'open' ? !isBlank(explanation) : statesAnswer(key, explanation);
+  const isSound = statesAnswer(key, explanation);
   const answerLine = key.answer && TEXTS[language].answer(key.answer);
   const steps = (isSound ? [explanation] : key.steps)
     .flatMap(splitSteps)
