@@ -2,10 +2,11 @@ import { messageSchema, type Message } from '../../../schemas/sessions.ts';
 import type { Sql } from '../../db/database.ts';
 
 /** A message with what only the server reads. */
-export type StoredMessage = Omit<Message, 'flagged'> & {
+export type StoredMessage = Omit<Message, 'flagged' | 'createdAt'> & {
   /** The answer that a child's attempt offered. */
   claim: string | null;
   suggestedHintLevel: number;
+  createdAt: Date;
 };
 
 const COLUMNS = [
@@ -24,7 +25,11 @@ const COLUMNS = [
 ] as const satisfies (keyof StoredMessage)[];
 
 export const toMessage = (message: StoredMessage): Message =>
-  messageSchema.parse({ ...message, flagged: message.safety !== 'ok' });
+  messageSchema.parse({
+    ...message,
+    flagged: message.safety !== 'ok',
+    createdAt: message.createdAt.toISOString(),
+  });
 
 /** Oldest first. The caller has checked whose session it is. */
 export async function readMessages(sql: Sql, sessionId: string): Promise<StoredMessage[]> {
