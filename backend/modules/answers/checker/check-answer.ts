@@ -24,5 +24,13 @@ export function checkAnswer(key: AnswerKey, claimText: string): Verdict {
   if (choice) return checkChoice(claim, choice, question);
   if (answer.results.length === 0) return checkPhrase(claim, expectation);
   const isCopy = claimText.trim() === key.answer.trim() || wording === wordingOf(answer);
-  return isCopy ? 'right' : checkValues(claim, answer, question);
+  if (isCopy) return 'right';
+  // "2,3" may be two roots and "1-3/4" a mixed number. The child gets the benefit of the doubt.
+  const retyped =
+    answer.results.length > 1
+      ? claimText.replaceAll(',', ', ')
+      : claimText.replace(/(?<=\d)-(?=\d+\/\d)/, ' ');
+  if (retyped !== claimText && checkValues(read(retyped, context), answer, question) === 'right')
+    return 'right';
+  return checkValues(claim, answer, question);
 }

@@ -3,7 +3,7 @@ import type { Choice, Option } from '../key/expectation.ts';
 import { optionsLettered } from '../key/options.ts';
 import { readTokens, type Reading } from '../notation/read.ts';
 import { isSign, wholeNumber, type Token } from '../notation/token.ts';
-import { contentOf } from '../notation/words.ts';
+import { contentOf, spellingOf } from '../notation/words.ts';
 import { saysPhrase } from './phrases.ts';
 import { checkValues } from './values.ts';
 
@@ -22,14 +22,16 @@ export function isOptionLetter(
 }
 
 function optionsWorded(claim: Reading, options: Option[], question: Reading): Option[] {
-  const written = ({ tokens }: Reading) => tokens.map(({ raw }) => raw).join(' ');
-  const exact = options.filter((option) => written(option) === written(claim));
+  const exact = options.filter((option) => spellingOf(option) === spellingOf(claim));
   if (exact.length > 0) return exact;
-  return options.filter((option) =>
+  const matches = options.filter((option) =>
     option.results.length > 0
       ? checkValues(claim, option, question) === 'right'
       : saysPhrase(claim, option, question)
   );
+  // Of two equal options, such as 17/2 and 34/4, the one that was copied is meant.
+  const copied = matches.filter((option) => spellingOf(claim).includes(spellingOf(option)));
+  return copied.length > 0 ? copied : matches;
 }
 
 /** "The second one", "option 2" */

@@ -2,14 +2,14 @@ import type { AnswerKey } from '../key/answer-key.ts';
 import { expectationOf, type Expectation } from '../key/expectation.ts';
 import { numbersIn, unknownsOf } from '../maths/expression.ts';
 import { formOf, shapeOf } from '../maths/shape.ts';
-import { read, readTokens, type Reading } from '../notation/read.ts';
+import { read, readTokens, unknownsIn, type Reading } from '../notation/read.ts';
 import { finalStatements, resultsOf, unknownNamedBy, type Result } from '../notation/statements.ts';
 import { isSign, type Token } from '../notation/token.ts';
-import { contentOf, holdsWord, wordingOf } from '../notation/words.ts';
+import { contentOf, holdsWord, wordingOf, wordsBesideValues } from '../notation/words.ts';
 import { checkAnswer, MAX_CLAIM_LENGTH } from './check-answer.ts';
 import { isOptionLetter, pickedOptions } from './choices.ts';
 import { compareValues } from './compare.ts';
-import { fitsTask, wordsBesideValues } from './values.ts';
+import { fitsTask } from './values.ts';
 
 const MAX_GUESS_WORDS = 2;
 
@@ -17,7 +17,9 @@ const finalResults = ({ statements }: Reading) => finalStatements(statements).fl
 
 /** The results of a message that is maths and little else. */
 function plainResults(message: Reading, { answer, question }: Expectation): Result[] {
-  return fitsTask(wordsBesideValues(message), answer, question) ? finalResults(message) : [];
+  return fitsTask(message, wordsBesideValues(message), answer, question)
+    ? finalResults(message)
+    : [];
 }
 
 function holdsAsWritten({ amounts }: Reading, { expression }: Result): boolean {
@@ -44,7 +46,7 @@ export function isClaimByItself(key: AnswerKey, text: string, lastTutorMessage: 
 
   const results = plainResults(message, expectation);
   const named = answer.results.flatMap(({ unknown }) => unknown ?? []);
-  const inQuestion = new Set(question.amounts.flatMap(({ expression }) => unknownsOf(expression)));
+  const inQuestion = unknownsIn(question.amounts);
   // In "x + 3 = 7, find 2x", to find x is only a step.
   const asksForMore = question.statements.some(
     ({ terms: [only, ...others] }) =>
@@ -90,7 +92,10 @@ export function isBareValue(key: AnswerKey, text: string): boolean {
   if (text.length > MAX_CLAIM_LENGTH) return false;
   const expectation = expectationOf(key);
   const message = read(text, expectation.context);
-  return message.amounts.length === 1 && plainResults(message, expectation).length > 0;
+  return (
+    message.amounts.length === 1 &&
+    plainResults(message, expectation).some((result) => !unknownNamedBy(result))
+  );
 }
 
 function splitList({ tokens, lexicon }: Reading): Reading[] {

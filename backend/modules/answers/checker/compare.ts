@@ -4,6 +4,7 @@ import { measureSameThing, PERCENT, type Unit } from '../languages/units.ts';
 import { areEquivalent } from '../maths/equivalence.ts';
 import { approximate, evaluate } from '../maths/evaluate.ts';
 import {
+  isOperation,
   numberNode,
   operation,
   unknownsOf,
@@ -60,7 +61,10 @@ function compareWithUnits(given: Value, wanted: Value, question: Reading): Liken
   if (!given.unit) {
     if (!wanted.unit || bare !== 'different') return bare;
     if (wanted.unit === PERCENT) return scaled(PERCENT.size.inverse());
-    return UNIT_STEPS.some((step) => scaled(step) === 'same') ? 'unsure' : 'different';
+    const mayBeClockTime = wanted.unit.measure === 's' && isOperation(given.expression, '/');
+    return mayBeClockTime || UNIT_STEPS.some((step) => scaled(step) === 'same')
+      ? 'unsure'
+      : 'different';
   }
   const { size } = given.unit;
   if (wanted.unit) {
@@ -72,7 +76,7 @@ function compareWithUnits(given: Value, wanted: Value, question: Reading): Liken
   const asked = askedUnits(question, given.unit).map((unit) => scaled(size.div(unit.size)));
   if (given.unit === PERCENT) {
     if (bare !== 'same') return scaled(size);
-    return asked.length > 0 || approximate(wanted.expression) > 1 ? 'same' : 'unsure';
+    return asked.length > 0 ? 'same' : 'unsure';
   }
   if (asked.length === 0) return bare;
   if (asked.every((likeness) => likeness === 'same')) return 'same';
@@ -101,11 +105,20 @@ export function compareValues(given: Value, wanted: Value, question: Reading): L
   // Such a letter may be a unit or an abbreviation: "4b" for four buses.
   if (givenLetters.some((letter) => !wantedLetters.includes(letter))) return 'unsure';
   const isTime = wanted.number?.style === 'time';
-  if (isTime !== (given.number?.style === 'time')) return 'unsure';
+  if (isTime !== (given.number?.style === 'time')) {
+    // "2:15" may be a duration, and a bare "3" may be three o'clock.
+    return given.unit && compareWithUnits(given, wanted, question) === 'same' ? 'same' : 'unsure';
+  }
 
   const [usual = 'unsure', ...others] = readingsOf(wanted).flatMap((target) =>
     readingsOf(given).map((reading) => compareWithUnits(reading, target, question))
   );
+  // The number that was to be rounded is no rounding of the answer.
+  const isGiven = question.amounts.some(
+    ({ number }) => !!number && number.digits === given.number?.digits
+  );
+  if (isGiven && usual === 'unsure' && isRoundingOf(wanted.expression, given.expression))
+    return 'different';
   if (usual !== 'different' || !others.includes('same')) return usual;
   return isTime ? 'same' : 'unsure';
 }

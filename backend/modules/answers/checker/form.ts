@@ -1,10 +1,10 @@
 import type { Verdict } from '../key/answer-key.ts';
 import { PERCENT } from '../languages/units.ts';
-import type { Role } from '../languages/vocabulary.ts';
 import { areEquivalent } from '../maths/equivalence.ts';
 import {
   bracketCount,
   formOf,
+  haveSameFactors,
   isInLowestTerms,
   lengthOf,
   mantissaOf,
@@ -12,11 +12,8 @@ import {
   shapeOf,
 } from '../maths/shape.ts';
 import type { Reading } from '../notation/read.ts';
+import { mentions } from '../notation/words.ts';
 import { compareValues, type Value } from './compare.ts';
-
-function asksFor({ tokens, lexicon }: Reading, role: Role): boolean {
-  return tokens.some((token) => lexicon.hasRole(token, role));
-}
 
 function isWrittenAlike(a: Value, b: Value): boolean {
   return shapeOf(a.expression) === shapeOf(b.expression);
@@ -25,13 +22,13 @@ function isWrittenAlike(a: Value, b: Value): boolean {
 function judgeAlgebra(
   { expression: given }: Value,
   { expression: wanted }: Value,
-  isRewriting: boolean
+  isSimplifying: boolean
 ): Verdict {
   const isNoLonger = lengthOf(given) <= lengthOf(wanted);
-  if (!isRewriting) return 'right';
+
   // Expanding removes brackets and factorising adds them.
   if ((bracketCount(given) === 0) !== (bracketCount(wanted) === 0))
-    return isNoLonger ? 'unknown' : 'wrong';
+    return isSimplifying && isNoLonger ? 'unknown' : 'wrong';
   if (bracketCount(wanted) === 0) return isNoLonger ? 'right' : 'unknown';
   const isAsFactorised =
     bracketCount(given) === bracketCount(wanted) &&
@@ -45,8 +42,8 @@ export function judgeForm(given: Value, wanted: Value, question: Reading): Verdi
   const equals = question.amounts.filter(
     (amount) => compareValues(amount, wanted, question) === 'same'
   );
-  const isNotationTask = asksFor(question, 'notation');
-  const isSimplifying = asksFor(question, 'simplify');
+  const isNotationTask = mentions(question, 'notation');
+  const isSimplifying = mentions(question, 'simplify');
   // "Half of 1" holds the value of its answer by chance.
   const toRewrite = equals.filter(
     (amount) => !amount.number || question.amounts.length === 1 || isNotationTask || isSimplifying
@@ -54,18 +51,18 @@ export function judgeForm(given: Value, wanted: Value, question: Reading): Verdi
   if (toRewrite.some((amount) => isWrittenAlike(amount, given))) return 'wrong';
 
   const [givenForm, wantedForm] = [formOf(given.expression), formOf(wanted.expression)];
-  if (givenForm === 'working') return 'unknown';
+  if (givenForm === 'working')
+    return haveSameFactors(given.expression, wanted.expression) ? 'right' : 'unknown';
   if (wantedForm === 'working') return toRewrite.length > 0 ? 'unknown' : 'right';
   if (givenForm === 'symbolic' || wantedForm === 'symbolic') {
-    return givenForm === wantedForm ? judgeAlgebra(given, wanted, toRewrite.length > 0) : 'unknown';
+    if (givenForm !== wantedForm) return 'unknown';
+    return toRewrite.length > 0 ? judgeAlgebra(given, wanted, isSimplifying) : 'right';
   }
   if (isSimplifying && !isInLowestTerms(given.expression)) return 'wrong';
-  if (!isNotationTask)
-    return given.unit &&
-      toRewrite.some(({ number, unit }) => number && unit) &&
-      !areEquivalent(given.expression, wanted.expression)
-      ? 'unknown'
-      : 'right';
+  const isConversion = toRewrite.some(({ number, unit }) => number && unit);
+  if (isConversion && !isNotationTask && !areEquivalent(given.expression, wanted.expression))
+    return 'unknown';
+  if (!isNotationTask) return 'right';
 
   const isAskedNotation =
     givenForm === wantedForm &&

@@ -9,15 +9,16 @@ const MAX_SHORT_ANSWER = 4;
 /** Whether a message says the phrase and, but for hedges and the question's own words, no more. */
 export function saysPhrase(claim: Reading, phrase: Reading, question: Reading): boolean {
   const wording = wordingOf(phrase);
-  if (wording && wordingOf(claim) === wording) return true;
+  if (wording && [wordingOf(claim), wordingOf(claim).replaceAll(' ', '')].includes(wording))
+    return true;
 
   const { lexicon } = question;
   const wanted = contentOf(phrase);
-  if (wanted.length === 0 || wanted.length > MAX_SHORT_ANSWER) return false;
+  if (wanted.length === 0) return false;
   // In "has eaten" or "sin(x) - 1" the small words and signs are the point.
-  const isLiteral = phrase.tokens.some(
-    (token) => isSign(token, '+-') || lexicon.hasRole(token, 'is', 'auxiliary')
-  );
+  const isLiteral =
+    wanted.length > MAX_SHORT_ANSWER ||
+    phrase.tokens.some((token) => isSign(token, '+-') || lexicon.hasRole(token, 'is', 'auxiliary'));
   if (isLiteral && !` ${wordingOf(claim)} `.includes(` ${wording} `)) return false;
 
   const isEcho = (word: Token) =>

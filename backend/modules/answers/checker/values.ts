@@ -1,7 +1,7 @@
 import type { Verdict } from '../key/answer-key.ts';
 import type { Answer } from '../key/expectation.ts';
-import { numbersIn, unknownsOf } from '../maths/expression.ts';
-import { tokensOutside, type Reading } from '../notation/read.ts';
+import { numbersIn } from '../maths/expression.ts';
+import { unknownsIn, type Reading } from '../notation/read.ts';
 import {
   finalStatements,
   isQuotedFrom,
@@ -10,17 +10,13 @@ import {
   type Result,
   type Statement,
 } from '../notation/statements.ts';
-import { isSign, type Token } from '../notation/token.ts';
-import { holdsWord, isContent } from '../notation/words.ts';
+import { isSign, isSpelt, type Token } from '../notation/token.ts';
+import { holdsWord, isContent, mentions, wordsBesideValues } from '../notation/words.ts';
 import { compareValues } from './compare.ts';
 import { judgeForm } from './form.ts';
 
-/** The words of a message beside its maths, without "I think it's" and the like. */
-export function wordsBesideValues({ tokens, statements, lexicon }: Reading): Token[] {
-  return tokensOutside(tokens, statements).filter(
-    (token) => isContent(token, lexicon) && !lexicon.hasRole(token, 'or', 'roughly')
-  );
-}
+const MAX_WORDS = 8;
+const BARE_NO = /^(no|non|nie|nein|ні)$/;
 
 /** The "not" of "it's not 4". In "no, 4" the comma cuts it off. */
 function negationOf({ start }: Statement, { tokens, lexicon }: Reading): Token[] {
@@ -43,13 +39,14 @@ function judgeResult(given: Result, wanted: Result, question: Reading): Verdict 
 function judgeParts(given: Result[], wanted: Result[], question: Reading): Verdict {
   const unknowns = new Set([
     ...wanted.flatMap(({ unknown }) => unknown ?? []),
-    ...question.amounts.flatMap(({ expression }) => unknownsOf(expression)),
+    ...unknownsIn(question.amounts),
   ]);
   const table = wanted.map((target) => given.map((part) => judgeResult(part, target, question)));
   if (table.every((row, index) => row[index] === 'right')) return 'right';
 
   if (table.every((row) => row.includes('right'))) {
-    // Roots come in any order. Coordinates, and numbers to be sorted, do not.
+    if (mentions(question, 'order') && unknowns.size === 0) return 'wrong';
+    // Roots come in any order. Coordinates do not.
     const isOrderFree =
       unknowns.size === 1 || given.every(({ unknown }, index) => unknown && wanted[index]?.unknown);
     const usesEveryPart = given.every((_, index) => table.some((row) => row[index] === 'right'));
@@ -64,8 +61,7 @@ function judgeParts(given: Result[], wanted: Result[], question: Reading): Verdi
   return table.some((row, index) => isMissed(row, wanted[index])) ? 'wrong' : 'unknown';
 }
 
-/** "2·4 + 3 = 11" checks the answer 4. It does not claim 11. */
-function usesAnswer({ terms }: Statement, { results }: Answer, question: Reading): boolean {
+function usesAny({ terms }: Statement, results: Result[], question: Reading): boolean {
   const numbers = terms.flatMap(({ expression }) => numbersIn(expression));
   return numbers.some((expression) =>
     results.some((wanted) => compareValues({ expression, unit: null }, wanted, question) === 'same')
@@ -73,52 +69,77 @@ function usesAnswer({ terms }: Statement, { results }: Answer, question: Reading
 }
 
 /** Words that the task itself uses may stand beside the value, but "south" is not "north". */
-export function fitsTask(words: Token[], answer: Answer, question: Reading): boolean {
-  const hasLabel = words.some((word) => holdsWord(answer, word));
-  if (words.length > 0 && answer.label.length > 0 && !hasLabel) return false;
+export function fitsTask(
+  message: Reading,
+  words: Token[],
+  answer: Answer,
+  question: Reading
+): boolean {
+  const trailing = message.tokens.slice(message.statements.at(-1)?.end);
+  const hasOtherLabel =
+    words.some((word) => trailing.includes(word)) && !words.some((word) => holdsWord(answer, word));
+  if (words.length > MAX_WORDS || (answer.label.length > 0 && hasOtherLabel)) return false;
   return words.every(
     (word) =>
-      !isSign(word, '+-*/÷^√%<>≤≥≠±|') && (holdsWord(answer, word) || holdsWord(question, word))
+      isSpelt(word) &&
+      !isSign(word, '<>≤≥') &&
+      !message.lexicon.hasRole(word, 'not') &&
+      (holdsWord(answer, word) || holdsWord(question, word))
   );
 }
 
+/** More values than the answer has: one answer in two forms, or a list of guesses. */
+function judgeSurplus(
+  claim: Reading,
+  given: Result[],
+  wanted: Result[],
+  question: Reading
+): Verdict {
+  const isRight = (part: Result) =>
+    wanted.some((target) => judgeResult(part, target, question) === 'right');
+  if (wanted.length === 1 && given.every(isRight)) return 'right';
+  const isOff = (part: Result) =>
+    wanted.every((target) => compareValues(part, target, question) === 'different');
+  return mentions(claim, 'or') && given.some(isOff) ? 'wrong' : 'unknown';
+}
+
+function judgeWorking(working: Statement, wanted: Result[], question: Reading): Verdict {
+  if (isQuotedFrom(question, working)) return 'wrong';
+  const isUnsolved = unknownsIn(working.terms).size > 0 && unknownsIn(wanted).size === 0;
+  if (wanted.length > 1 || isUnsolved) return 'unknown';
+  const verdict = judgeParts(resultsOf(working), wanted, question);
+  // "2·4 + 3 = 11" checks the answer 4. It does not claim 11.
+  return verdict === 'wrong' && usesAny(working, wanted, question) ? 'unknown' : verdict;
+}
+
 export function checkValues(claim: Reading, answer: Answer, question: Reading): Verdict {
-  const { lexicon } = claim;
   const negations = claim.statements.flatMap((statement) => negationOf(statement, claim));
   const words = wordsBesideValues(claim).filter((word) => !negations.includes(word));
-  if (words.some((word) => lexicon.hasRole(word, 'not')) || !fitsTask(words, answer, question))
-    return 'unknown';
+  if (!fitsTask(claim, words, answer, question)) return 'unknown';
 
-  const final = finalStatements(
-    claim.statements.filter((each) => negationOf(each, claim).length === 0)
-  );
-  const given = final.flatMap(resultsOf);
   const wanted = answer.results;
-  const working = final.find(isWorking);
-  if (working && isQuotedFrom(question, working)) return 'wrong';
-  const hasUnknowns = (values: Pick<Result, 'expression'>[]) =>
-    values.some(({ expression }) => unknownsOf(expression).length > 0);
-  if (working && hasUnknowns(working.terms) && !hasUnknowns(wanted)) return 'unknown';
-
-  if (given.length > wanted.length) {
-    const isRight = (part: Result) =>
-      wanted.some((target) => judgeResult(part, target, question) === 'right');
-    if (wanted.length === 1 && given.every(isRight)) return 'right';
-    const isOff = (part: Result) =>
-      wanted.every((target) => compareValues(part, target, question) === 'different');
-    const isGuessing = claim.tokens.some((token) => lexicon.hasRole(token, 'or'));
-    return isGuessing && given.some(isOff) ? 'wrong' : 'unknown';
+  const affirmed = claim.statements.filter(
+    (statement) => negationOf(statement, claim).length === 0
+  );
+  const last = affirmed.at(-1);
+  if (!last) {
+    const denied = claim.statements.flatMap(resultsOf);
+    // "No it's 4" is more likely a correction than a denial.
+    const isDenial = negations.some((word) => !BARE_NO.test(word.text));
+    return isDenial && judgeParts(denied, wanted, question) === 'right' ? 'wrong' : 'unknown';
   }
-  if (given.length < wanted.length) return 'unknown';
+
+  const final = finalStatements(affirmed);
+  const given = final.flatMap(resultsOf);
+  if (final.some(isWorking)) return judgeWorking(last, wanted, question);
+  const goesOnElsewhere = isWorking(last) && !usesAny(last, given, question);
+  if (goesOnElsewhere || given.length < wanted.length) return 'unknown';
+  if (given.length > wanted.length) return judgeSurplus(claim, given, wanted, question);
 
   const verdict = judgeParts(given, wanted, question);
+  const isMixed = negations.length > 0 || (isWorking(last) && usesAny(last, wanted, question));
   // "5, no 4" may take back either number.
-  if (
-    negations.length > 0 &&
-    (verdict === 'wrong' || negations.some(({ text }) => /^(no|non|nie|nein|ні)$/.test(text)))
-  )
-    return 'unknown';
-  return verdict === 'wrong' && working && usesAnswer(working, answer, question)
+  return (verdict === 'wrong' && isMixed) || negations.some(({ text }) => BARE_NO.test(text))
     ? 'unknown'
     : verdict;
 }

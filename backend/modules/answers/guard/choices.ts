@@ -7,7 +7,7 @@ import type { Reading } from '../notation/read.ts';
 import { isSign } from '../notation/token.ts';
 import { contentOf, holdsWord, SENTENCE_ENDS } from '../notation/words.ts';
 import { findWords, spellsOut } from './phrases.ts';
-import { isStatedAsResult } from './stating.ts';
+import { isCalledResult } from './stating.ts';
 import { leaksValue } from './values.ts';
 
 function letterMentions(
@@ -18,6 +18,10 @@ function letterMentions(
 ): Span[] {
   const { tokens, lexicon } = reply;
   return tokens.flatMap((token, index) => {
+    const next = tokens[index + 1];
+    const isCounted = lexicon.hasRole(next, 'option', 'answer') || next?.text === 'one';
+    if (isCounted && lexicon.numerals.ordinal(token.text) === options.indexOf(option) + 1)
+      return { start: index, end: index + 2 };
     if (!optionsLettered(options, token.raw).includes(option)) return [];
     const span = { start: index, end: index + 1 };
     const isCapital = token.raw !== token.raw.toLowerCase();
@@ -29,7 +33,7 @@ function letterMentions(
     // "Point B" may belong to the question itself.
     const isOwnLetter =
       isCapital && !question.tokens.some(({ raw }, at) => at > 0 && raw === token.raw);
-    return isLetter && (isLabel || isOwnLetter || isStatedAsResult(reply, span, question))
+    return isLetter && (isLabel || isOwnLetter || isCalledResult(reply, span, question))
       ? span
       : [];
   });
@@ -92,14 +96,20 @@ export function leaksChoice(
     );
   const mentions = found.map(({ option, letters, texts }) => ({
     option,
-    letters: letters.filter((span) => !isInsideLonger(span)),
+    // In "B) Venus" the letter and the text are one mention.
+    letters: letters
+      .filter((span) => !isInsideLonger(span))
+      .map(({ start, end }) => ({
+        start,
+        end: texts.find((text) => text.start === end + 1)?.end ?? end,
+      })),
     texts: texts.filter((span) => !isInsideLonger(span)),
   }));
   const { letters = [], texts = [] } = mentions.find(({ option }) => option === right) ?? {};
   const othersNamed = mentions.filter(
     (each) => each.option !== right && each.letters.length + each.texts.length > 0
   ).length;
-  const isStated = (span: Span) => isStatedAsResult(reply, span, question);
+  const isStated = (span: Span) => isCalledResult(reply, span, question);
 
   if (letters.length + texts.length === 0 && othersNamed === options.length - 1) {
     if (reply.tokens.some((token) => reply.lexicon.hasRole(token, 'not')) && othersNamed > 1)

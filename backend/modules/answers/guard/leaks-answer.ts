@@ -5,11 +5,12 @@ import { MAX_TEXT_LENGTH, read, type Reading } from '../notation/read.ts';
 import { finalStatements, isWorking, resultsOf, type Result } from '../notation/statements.ts';
 import { leaksChoice } from './choices.ts';
 import { leaksPhrase } from './phrases.ts';
-import { leaksValue } from './values.ts';
+import { leaksValue, listsInOrder } from './values.ts';
 
 type History = readonly { role: 'child' | 'tutor'; text: string }[];
 
 const MESSAGES_RECALLED = 20;
+const SPELT_OUT = /(?<!\p{L})\p{L}(?:[-., ]{1,3}\p{L}(?!\p{L})){2,}/gu;
 
 function leaksWords(reply: Reading, { question, answer, forms, choice }: Expectation): boolean {
   if (choice) return leaksChoice(reply, choice, question);
@@ -34,7 +35,12 @@ export function leaksAnswer(key: AnswerKey, replyText: string, history: History 
   const reply = read(replyText, context);
   if (choice || answer.results.length === 0) return leaksWords(reply, expectation);
 
-  const leaked = answer.results.filter((part) => leaksValue(reply, part, question));
+  const joined = replyText.replace(SPELT_OUT, (letters) => letters.replace(/\P{L}/gu, ''));
+  const readings = joined === replyText ? [reply] : [reply, read(joined, context)];
+  const leaked = answer.results.filter((part) =>
+    readings.some((each) => leaksValue(each, part, question))
+  );
+  if (listsInOrder(reply, answer.results, question)) return true;
   if (leaked.length === answer.results.length) return true;
   return leaked.some((part) => !childFound(part, history, expectation));
 }
@@ -46,5 +52,6 @@ export function statesAnswer(key: AnswerKey, replyText: string): boolean {
   if (isOpen) return replyText.trim() !== '';
   const reply = read(replyText, context);
   if (choice || answer.results.length === 0) return leaksWords(reply, expectation);
+  if (listsInOrder(reply, answer.results, question)) return true;
   return answer.results.every((part) => leaksValue(reply, part, question));
 }

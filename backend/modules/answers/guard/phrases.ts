@@ -7,6 +7,8 @@ import { isStatedAsResult } from './stating.ts';
 /** A sentence is given away by most of its words, a short answer only by all of them. */
 const TELLING_SHARE = 0.7;
 const SLACK_PER_WORD = 3;
+/** Shorter words fall into two others by chance: "a bout". */
+const LONG_WORD = 8;
 
 /** Where a reply has enough of the words close together. */
 export function findWords({ tokens, lexicon }: Reading, words: Token[]): Span[] {
@@ -38,7 +40,7 @@ export function spellsOut({ tokens }: Reading, word: string): boolean {
       let spelt = '';
       for (const [count, piece] of pieces.slice(index, index + word.length).entries()) {
         spelt += piece.kind === 'symbol' ? piece.raw.toLowerCase() : piece.text;
-        if (spelt === word) return count > 1;
+        if (spelt === word) return count > 1 || word.length >= LONG_WORD;
       }
       return false;
     })

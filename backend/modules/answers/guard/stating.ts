@@ -1,7 +1,14 @@
 import type { Span } from '../notation/amounts.ts';
 import type { Reading } from '../notation/read.ts';
 import { isSign, type Token } from '../notation/token.ts';
-import { CLAUSE_ENDS, holdsWord, isContent, SENTENCE_ENDS, spanAround } from '../notation/words.ts';
+import {
+  CLAUSE_ENDS,
+  holdsWord,
+  isContent,
+  mentions,
+  SENTENCE_ENDS,
+  spanAround,
+} from '../notation/words.ts';
 
 const CUE_REACH = 4;
 
@@ -16,13 +23,28 @@ export function askingPart({ tokens, lexicon }: Reading): Pick<Reading, 'tokens'
 }
 
 /** "Is it prime or composite?" offers both and tells neither. */
-export function isAlternative({ tokens, lexicon }: Reading, { start, end }: Span): boolean {
+function isAlternative({ tokens, lexicon }: Reading, { start, end }: Span): boolean {
   const near = [...tokens.slice(Math.max(0, start - 2), start), ...tokens.slice(end, end + 2)];
-  return near.some((token) => lexicon.hasRole(token, 'or'));
+  const isListed = lexicon.hasRole(tokens[end], 'and') && tokens[end + 1]?.kind === 'number';
+  return isListed || near.some((token) => lexicon.hasRole(token, 'or'));
 }
 
-/** Whether a reply presents these tokens as the result, rather than just mentioning them. */
-export function isStatedAsResult(reply: Reading, span: Span, question: Reading): boolean {
+/** "Nearly! 4." */
+function standsAlone({ tokens, lexicon }: Reading, span: Span): boolean {
+  const { start, end } = spanAround(tokens, span, CLAUSE_ENDS);
+  const beside = [...tokens.slice(start, span.start), ...tokens.slice(span.end, end)].filter(
+    (token) => !isSign(token, '"«»“”„()')
+  );
+  const isInList = isSign(tokens[start - 1], ',') && isSign(tokens[end], ',');
+  return (
+    !isInList &&
+    beside.length <= 1 &&
+    !beside.some((word) => isContent(word, lexicon) || lexicon.hasRole(word, 'and'))
+  );
+}
+
+/** Whether the words before or after a span call it the result. */
+export function isCalledResult(reply: Reading, span: Span, question: Reading): boolean {
   if (isAlternative(reply, span)) return false;
   const { tokens, lexicon } = reply;
   const { hasRole } = lexicon;
@@ -31,14 +53,17 @@ export function isStatedAsResult(reply: Reading, span: Span, question: Reading):
   const after = tokens.slice(span.end, clause.end);
   const content = (words: Token[]) => words.filter((word) => isContent(word, lexicon));
   const asked = askingPart(question);
+  // Where the question offers alternatives, any short "that is true" picks one.
+  const isEitherOr = mentions(question, 'or');
   const namesWhatIsAsked = (words: Token[]) =>
+    (isEitherOr &&
+      content(words).length === 1 &&
+      content(words).every(({ kind }) => kind !== 'number')) ||
     words.some((word) => hasRole(word, 'answer', 'option')) ||
-    content(words).some((word) => word.kind !== 'number' && holdsWord(asked, word));
-
-  // "Nearly! 4."
-  const standsAlone = content([...before, ...after]).length === 0;
-  const isInList = isSign(tokens[clause.start - 1], ',') && isSign(tokens[clause.end], ',');
-  if (standsAlone && !isInList && before.length + after.length <= 1) return true;
+    content(words).some(
+      (word) =>
+        (word.kind !== 'number' || tokens[span.start]?.kind === 'word') && holdsWord(asked, word)
+    );
 
   // "The answer is 4", "you get 4"
   const isCue = (word: Token) => hasRole(word, 'is', 'yields', 'answer') || isSign(word, '=:—-→');
@@ -47,8 +72,10 @@ export function isStatedAsResult(reply: Reading, span: Span, question: Reading):
   if (cueAt >= 0 && gap.length < CUE_REACH && content(gap).length === 0) {
     const subject = before.slice(0, cueAt);
     const isAsking = subject.some((word) => hasRole(word, 'interrogative'));
-    if (!isAsking && hasRole(before[cueAt], 'yields', 'answer')) return true;
-    if (!isAsking && (namesWhatIsAsked(subject) || standsAlone)) return true;
+    if (!isAsking && (hasRole(before[cueAt], 'yields', 'answer') || isSign(before[cueAt], '=')))
+      return true;
+    if (!isAsking && (namesWhatIsAsked(subject) || content([...before, ...after]).length === 0))
+      return true;
   }
 
   // "4 is the answer", "5 is greater"
@@ -60,4 +87,9 @@ export function isStatedAsResult(reply: Reading, span: Span, question: Reading):
   return (
     namesWhatIsAsked(after.slice(verbAt, verbAt + CUE_REACH + 1)) || isSign(after[verbAt], '<>')
   );
+}
+
+/** Whether a reply presents a span as the result, rather than just mentioning it. */
+export function isStatedAsResult(reply: Reading, span: Span, question: Reading): boolean {
+  return standsAlone(reply, span) || isCalledResult(reply, span, question);
 }

@@ -1,11 +1,4 @@
-import { unknownsOf } from '../maths/expression.ts';
-import {
-  MAX_TEXT_LENGTH,
-  read,
-  tokensOutside,
-  type Context,
-  type Reading,
-} from '../notation/read.ts';
+import { MAX_TEXT_LENGTH, read, unknownsIn, type Context, type Reading } from '../notation/read.ts';
 import {
   finalStatements,
   isWorking,
@@ -14,8 +7,15 @@ import {
   type Result,
 } from '../notation/statements.ts';
 import { isSpelt, type Token } from '../notation/token.ts';
-import { contentOf, holdsWord, isContent, wordingOf } from '../notation/words.ts';
+import {
+  contentOf,
+  holdsWord,
+  spellingOf,
+  wordingOf,
+  wordsBesideValues,
+} from '../notation/words.ts';
 import type { AnswerKey } from './answer-key.ts';
+import { contextOf } from './context.ts';
 import { optionsLettered, splitLabel, splitOptions } from './options.ts';
 
 /** An answer or option: `results` when it is maths, and otherwise only words. */
@@ -44,11 +44,6 @@ const MAX_FORMS = 12;
 const MAX_ANSWER_LENGTH = 1000;
 const MAX_PARTS = 8;
 const MAX_NEW_WORDS = 2;
-const TIME_OF_DAY = /(?<![\d:])(?:[01]?\d|2[0-4]):[0-5]\d(?![\d:])|\d ?(?:[ap]\.?m\b|o'clock|uhr)/i;
-
-function unknownsIn({ amounts }: Reading): string[] {
-  return amounts.flatMap(({ expression }) => unknownsOf(expression));
-}
 
 function readAnswer(text: string, context: Context, question: Reading): Answer {
   // Models write a decimal point in every language, and end no decimal in a zero.
@@ -57,10 +52,8 @@ function readAnswer(text: string, context: Context, question: Reading): Answer {
     .slice(0, MAX_ANSWER_LENGTH)
     .replace(/(?<![\d.])(\d{1,3})\.(?=\d\d[1-9](?![\d.,]))/g, decimal);
   const reading = read(source, context);
-  const { tokens, statements, lexicon } = reading;
-  const label = tokensOutside(tokens, statements).filter(
-    (token) => isContent(token, lexicon) && !lexicon.hasRole(token, 'or', 'roughly')
-  );
+  const { tokens, statements } = reading;
+  const label = wordsBesideValues(reading);
   const newWords = label.filter((word) => !holdsWord(question, word));
   const firstValueAt = statements[0]?.start ?? 0;
   const final = finalStatements(statements);
@@ -77,24 +70,21 @@ function readAnswer(text: string, context: Context, question: Reading): Answer {
         number?.style === 'foreign' || (number?.style === 'everyday' && label.length > 0)
     ) &&
     !(label.length > 0 && results.some(unknownNamedBy)) &&
-    !final.some(
-      (statement) =>
-        isWorking(statement) &&
-        statement.terms.some((term) => unknownsOf(term.expression).length > 0)
-    );
+    !final.some((statement) => isWorking(statement) && unknownsIn(statement.terms).size > 0);
   return { ...reading, label, results: isValue ? results : [] };
 }
 
 function rightOption(key: AnswerKey, options: Option[], context: Context): Option | undefined {
   const { letter, text } = splitLabel(key.answer.slice(0, MAX_ANSWER_LENGTH));
   const answer = read(text, context);
+  const whole = letter ? read(key.answer, context) : answer;
   const words = contentOf(answer).filter((token) => !answer.lexicon.hasRole(token, 'option'));
-  const written = ({ tokens }: Reading) => tokens.map(({ raw }) => raw).join(' ');
   const gist = (tokens: Token[]) => wordingOf({ tokens });
   const lastToken = answer.tokens.findLast(isSpelt)?.raw ?? '';
 
   return [
-    options.filter((option) => written(option) === written(answer)),
+    // The initial in "B. Franklin" is no label.
+    options.filter((option) => spellingOf(option) === spellingOf(whole)),
     options.filter((option) => wordingOf(option) === wordingOf(answer)),
     optionsLettered(options, letter || (words.length <= 1 ? lastToken : '')),
     options.filter(
@@ -110,15 +100,13 @@ function readKey(key: AnswerKey): Expectation {
   const wholeQuestion = key.question.slice(0, MAX_TEXT_LENGTH);
   const listed = splitOptions(wholeQuestion, key);
   const draft = read(listed.stem, { language });
-  const { lexicon } = draft;
+
   const answerText = key.answer.slice(0, MAX_ANSWER_LENGTH);
-  const context = {
-    language,
-    unknowns: new Set([draft, read(answerText, { language })].flatMap(unknownsIn)),
-    tellsTime:
-      [answerText, listed.options[0]?.text ?? ''].some((text) => TIME_OF_DAY.test(text)) &&
-      !draft.tokens.some((token) => lexicon.hasRole(token, 'ratio', 'simplify')),
-  };
+  const context = contextOf(
+    { question: listed.stem, answer: listed.options[0]?.text ?? answerText },
+    draft,
+    language
+  );
 
   const options = listed.options.map(({ letter, text }) => ({
     ...readAnswer(text, context, draft),
@@ -126,7 +114,7 @@ function readKey(key: AnswerKey): Expectation {
   }));
   const right = options.length > 0 ? rightOption(key, options, context) : undefined;
   const text = right ? listed.stem : wholeQuestion;
-  const isDraftFinal = text === listed.stem && context.unknowns.size === 0 && !context.tellsTime;
+  const isDraftFinal = text === listed.stem && !context.unknowns?.size && !context.colon;
   const question = isDraftFinal ? draft : read(text, context);
   const answer = right ?? readAnswer(answerText, context, question);
 

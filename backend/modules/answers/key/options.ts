@@ -5,7 +5,7 @@ export type LetteredText = { letter: string; text: string };
 const LATIN = 'ABCDEFGH';
 const CYRILLIC = 'АБВГДЕЄЖ';
 const LOOK_ALIKES = ['AА', 'BВ', 'CС', 'EЕ'];
-const LABEL = /(?<=^|\s)\(?([A-HА-ЖЄ])(?:\)|[.:](?=\s))\s*/giu;
+const LABEL = /(?<=^|\s)\(?([A-HА-ЖЄ])(\)|[.:](?=\s))\s*/giu;
 
 /** Splits "B) Venus" into its letter and its text. */
 export function splitLabel(text: string): LetteredText {
@@ -14,15 +14,25 @@ export function splitLabel(text: string): LetteredText {
   return { letter: label[1]?.toUpperCase() ?? '', text: text.trim().slice(label[0].length) };
 }
 
-function listedIn(question: string): { stem: string; options: LetteredText[] } {
+const isLetterAt = (letter: string, place: number) =>
+  letter === LATIN[place] || letter === CYRILLIC[place];
+
+/** The last run of labels that goes A, B, C… and ends each in the same mark. */
+function labelsIn(question: string, mark: string): RegExpExecArray[] {
   const labels: RegExpExecArray[] = [];
   for (const label of question.matchAll(LABEL)) {
-    const letter = label[1]?.toUpperCase();
-    const isAt = (place: number) => letter === LATIN[place] || letter === CYRILLIC[place];
-    if (isAt(0)) labels.length = 0;
-    if (isAt(labels.length)) labels.push(label);
+    const letter = label[2] === mark ? (label[1]?.toUpperCase() ?? '') : '';
+    if (isLetterAt(letter, 0)) labels.length = 0;
+    if (isLetterAt(letter, labels.length)) labels.push(label);
   }
-  if (labels.length < 2) return { stem: question, options: [] };
+  return labels;
+}
+
+function listedIn(question: string): { stem: string; options: LetteredText[] } {
+  const labels = [')', '.', ':']
+    .map((mark) => labelsIn(question, mark))
+    .find((run) => run.length > 1);
+  if (!labels) return { stem: question, options: [] };
   const options = labels.map((label, index) => ({
     letter: label[1]?.toUpperCase() ?? '',
     text: question
@@ -40,7 +50,7 @@ export function splitOptions(question: string, { choices, language }: AnswerKey)
   const labelled = given.map(splitLabel);
   const areLettersOnly = given.every((choice, index) => choice === listed.options[index]?.letter);
   if (given.length < 2 || areLettersOnly) return listed;
-  if (new Set(labelled.map(({ letter }) => letter).filter(Boolean)).size === given.length) {
+  if (labelled.every(({ letter }, place) => isLetterAt(letter, place))) {
     return { ...listed, options: labelled };
   }
 

@@ -15,7 +15,7 @@ export const de: Vocabulary = {
     [/zwoelf/g, 'zwolf'],
   ],
   compoundSeam:
-    /(?<=\p{L})(?=(?:und)?einhalb)|(?<=ein)(?=halb)|(?<=ein|zwei|drei)(?=viertel|drittel)|(?<=quadrat|kubik)(?=\p{L}{0,5}meter)/giu,
+    /(?<=\p{L})(?=(?:und)?einhalb)|(?<=ein)(?=halb)|(?<=zwei|drei|vier|fünf|sechs|sieben|acht|neun|zehn|elf|zwölf|zig)(?=mal)|(?<=ein|zwei|drei)(?=viertel|drittel)|(?<=quadrat|kubik)(?=\p{L}{0,5}meter)/giu,
   numbers: { 1.5: 'anderthalb', 2: 'zwo' },
   scales: {
     12: 'dutzend',
@@ -26,6 +26,7 @@ export const de: Vocabulary = {
   },
   parts: { 2: 'halb halbe halbes halben hälfte', 100: 'hundertstel', 1000: 'tausendstel' },
   everyday: 'ein eine einem einen einer eines',
+  idioms: 'gib acht, in acht, außer acht, eins nach dem anderen',
   signs: {
     '+': 'plus',
     '-': 'minus',
@@ -35,12 +36,13 @@ export const de: Vocabulary = {
     '^': 'hoch',
     '²': 'zum quadrat',
     '√': 'wurzel aus, wurzel von, quadratwurzel aus, wurzel',
-    '%': 'prozent',
+    '%': 'prozent, prozentsatz',
     '=': 'ist gleich, gleich',
     '<': 'ist kleiner als, kleiner als',
     '>': 'ist größer als, größer als',
     '≤': 'ist kleiner oder gleich, kleiner oder gleich, kleiner gleich, höchstens',
     '≥': 'ist größer oder gleich, größer oder gleich, größer gleich, mindestens',
+    '↓': 'unter null',
     π: 'pi',
   },
   units: { t: 'tonne tonnen', d: 'tagen', m: 'metern', km: 'kilometern', '°': 'grad' },
@@ -70,16 +72,17 @@ export const de: Vocabulary = {
     is: 'ist sind war wäre sein lautet beträgt heißt',
     auxiliary: 'habe hast hat haben wird',
     yields: `ergibt ergeben macht erhältst erhält erhalten bekommst kommt bleibt bleiben probiere
-      probier versuche setze wähle nimm nennt schreibe`,
+      probier versuche setze wähle nimm nennt`,
     answer: 'antwort ergebnis lösung lösungen wert richtig richtige korrekt stimmt',
     option: 'option möglichkeit buchstabe',
     interrogative: 'was wie wieviel viel welche welcher welches warum wo wer',
+    many: 'viele',
     command: `was wie viel wieviel ist sind ergibt macht berechne rechne aus löse bestimme finde
-      nach auf die den gleichung wert von wenn bitte hilf mir`,
+      nach auf die den gleichung wert von wenn bitte hilf mir hallo`,
     filler: `der die das den dem des ein eine einen einem einer ich du er sie es wir man sich meine
       deine glaube denke vielleicht wahrscheinlich also dann äh ähm ja doch genau einfach wohl
       tatsächlich muss müsste dass zu in im an am um für mit von heraus raus
-      weil insgesamt jetzt`,
+      weil insgesamt jetzt übrig da`,
     scaffold: `schritt schritte schritten tipp hinweis versuch versuche frage fragen teil teile
       seite seiten zahl zahlen dinge wege terme beispiel brüche gleichungen ziffern`,
     numbered: 'schritt tipp hinweis versuch frage teil beispiel aufgabe',
@@ -88,5 +91,9 @@ export const de: Vocabulary = {
     notation: `dezimalzahl dezimalbruch bruch prozent gemischte wissenschaftlicher zehnerpotenz
       römischen worten`,
     ratio: 'verhältnis maßstab',
+    to: 'zu',
+    remainder: 'r rest',
+    era: 'jahrhundert jahr',
+    order: 'ordne sortiere reihenfolge',
   },
 };

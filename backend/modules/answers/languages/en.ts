@@ -8,10 +8,12 @@ export const en: Vocabulary = {
   ordinal: toOrdinal,
   stem: english,
   ordinalEnding: /s$/,
-  numbers: { 0: 'nought' },
+  numbers: { 0: 'nought', 2: 'twice' },
   scales: { 12: 'dozen', 100: 'hundred', 1e3: 'thousand', 1e6: 'million', 1e9: 'billion' },
   parts: { 2: 'half halves', 4: 'quarter quarters', 100: 'hundredth hundredths' },
   everyday: 'one',
+  idioms:
+    'one by one, this one, that one, which one, each one, another one, one more, one at a time, next one, no one, one another, the two of us',
   signs: {
     '+': 'plus',
     '-': 'minus, negative, take away',
@@ -23,12 +25,13 @@ export const en: Vocabulary = {
     '²': 'squared',
     '³': 'cubed',
     '√': 'square root of, square root, root, sqrt',
-    '%': 'percent, per cent',
+    '%': 'percent, per cent, percentage',
     '=': 'equals, equal, is equal to, equal to',
     '<': 'is less than, less than, is smaller than, smaller than',
     '>': 'is greater than, greater than, is more than, more than, is bigger than, bigger than',
     '≤': 'is less than or equal to, less than or equal to, is at most, at most',
     '≥': 'is greater than or equal to, greater than or equal to, is at least, at least',
+    '↓': 'below zero',
     π: 'pi',
   },
   units: {
@@ -74,22 +77,28 @@ export const en: Vocabulary = {
     is: "is are was were be it's that's they're",
     auxiliary: 'has have had do does did will would must should',
     yields: `get gets got gives give makes make leaves becomes comes try putting put plug
-      substitute pick choose select called write`,
-    answer: 'answer answers result solution solutions roots total value correct right works final',
+      substitute pick choose select called`,
+    answer:
+      'answer answers result solution solutions roots total value correct right works final ans',
     option: 'option choice letter',
     interrogative: "what what's which how why where when who",
+    many: 'many',
     command: `what what's is how much find solve calculate compute evaluate work out for the value
-      of if equation please help me can you does do i`,
+      of if equation please help me can you does do i hi hello with`,
     filler: `a an the i i'm it this that they he she we you us me my your his her their there
-      think guess believe say maybe probably perhaps so then well ok okay oh um uh hmm yes yeah
+      think guess believe say maybe probably perhaps so then well ok okay oh um umm erm uh uhh hm hmm hmmm wait oops sorry yes yeah
       actually just really exactly simply indeed definitely
       to of in on at for with by as from up sure now because since left altogether`,
     scaffold: `step steps hint hints attempt attempts tries question questions part parts side
-      sides number numbers thing things way ways term terms example fractions equations digits`,
+      sides number numbers thing things way ways term terms example fractions equations digits idea trick clue`,
     numbered: 'step hint tip attempt question part example exercise level',
     only: 'only exactly',
     simplify: 'simplify simplest simplified reduce lowest',
     notation: 'decimal fraction percent percentage mixed improper standard scientific roman words',
     ratio: 'ratio scale odds',
+    to: 'to',
+    remainder: 'r rem remainder',
+    era: 'century year',
+    order: 'order ascending descending arrange sort',
   },
 };

@@ -1,10 +1,11 @@
 import { french } from 'multilingual-stemmer';
+import { toCardinal as toBelgianCardinal } from 'n2words/fr-BE';
 import { toCardinal, toOrdinal } from 'n2words/fr-FR';
 
 import type { Vocabulary } from './vocabulary.ts';
 
 export const fr: Vocabulary = {
-  cardinals: (value) => [toCardinal(value)],
+  cardinals: (value) => [toCardinal(value), toBelgianCardinal(value)],
   ordinal: toOrdinal,
   stem: french,
   ordinalEnding: /e?s?$/,
@@ -12,10 +13,11 @@ export const fr: Vocabulary = {
     [/^une$/, 'un'],
     [/^(vingt|cent)s$/, '$1'],
   ],
-  numbers: { 70: 'septante', 80: 'huitante', 90: 'nonante' },
+  numbers: { 80: 'huitante' },
   scales: { 12: 'douzaine', 1e3: 'mille', 1e6: 'million millions', 1e9: 'milliard milliards' },
   parts: { 2: 'demi demie demis moitié', 3: 'tiers', 4: 'quart quarts' },
   everyday: 'un une',
+  idioms: 'un par un, une par une, un à un, un peu, de neuf, tous les deux, toutes les deux',
   signs: {
     '+': 'plus',
     '-': 'moins',
@@ -27,12 +29,13 @@ export const fr: Vocabulary = {
     '²': 'au carré',
     '³': 'au cube',
     '√': 'racine carrée de, racine de',
-    '%': 'pour cent, pourcent',
+    '%': 'pour cent, pourcent, pourcentage',
     '=': 'égale, égal, égalent, est égal à, est égale à, égal à',
     '<': 'est inférieur à, inférieur à, est plus petit que, plus petit que',
     '>': 'est supérieur à, supérieur à, est plus grand que, plus grand que',
     '≤': 'est inférieur ou égal à, inférieur ou égal à',
     '≥': 'est supérieur ou égal à, supérieur ou égal à, au moins',
+    '↓': 'sous zéro, en dessous de zéro',
     π: 'pi',
   },
   units: { t: 'tonne tonnes', '¢': 'centime centimes' },
@@ -65,12 +68,13 @@ export const fr: Vocabulary = {
     is: 'est sont était sera serait être vaut valent',
     auxiliary: 'ai as a avons avez ont',
     yields: `fait font donne obtient obtiens obtenir trouve trouves trouver reste essaie essaye
-      choisis coche appelle écris`,
+      choisis coche appelle`,
     answer: 'réponse résultat solution solutions total valeur bonne bon correct correcte juste',
     option: 'option choix lettre proposition',
     interrogative: 'combien quel quelle quels quelles quoi comment pourquoi lequel laquelle',
+    many: 'combien',
     command: `combien font fait ça vaut que quel quelle est calcule calculer calculez résous
-      résoudre résolvez trouve trouver trouvez la le l' valeur résultat de équation si aide moi stp`,
+      résoudre résolvez trouve trouver trouvez la le l' valeur résultat de équation si aide moi stp salut bonjour`,
     filler: `le la les l' un une des du de d' je j' tu il elle on nous ils elles ce c' ça cela s'
       se ma mon ta ton sa son ses y en à au aux dans pour avec par que qu' qui pense crois dirais
       peut doit donc alors euh ben oui bien exactement sûrement car parce tout`,
@@ -81,5 +85,9 @@ export const fr: Vocabulary = {
     simplify: 'simplifie simplifier simplifiez réduis réduire irréductible',
     notation: 'décimal décimale fraction pourcentage scientifique romains lettres',
     ratio: 'rapport ratio échelle',
+    to: 'à pour',
+    remainder: 'r reste',
+    era: 'siècle année an',
+    order: 'ordre range croissant décroissant',
   },
 };

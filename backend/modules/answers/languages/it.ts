@@ -13,6 +13,7 @@ export const it: Vocabulary = {
   scales: { 12: 'dozzina', 1e3: 'mille mila', 1e6: 'milione milioni', 1e9: 'miliardo miliardi' },
   parts: { 2: 'mezzo mezza mezzi metà' },
   everyday: "un un' uno una sei",
+  idioms: 'ci sei, uno per uno, uno alla volta, in mezzo',
   signs: {
     '+': 'più',
     '-': 'meno',
@@ -24,13 +25,14 @@ export const it: Vocabulary = {
     '²': 'al quadrato, alla seconda',
     '³': 'al cubo, alla terza',
     '√': 'radice quadrata di, radice di',
-    '%': 'per cento, percento',
+    '%': 'per cento, percento, percentuale',
     '=': 'è uguale a, uguale a, uguale',
     '<': 'è minore di, minore di',
     '>': 'è maggiore di, maggiore di',
     '≤': 'è minore o uguale a, minore o uguale a',
     '≥': 'è maggiore o uguale a, maggiore o uguale a, almeno',
     x: 'ics',
+    '↓': 'sotto zero',
     π: 'pi greco, pi',
   },
   units: { t: 'tonnellata tonnellate', kg: 'chilo chili', $: 'dollaro dollari', '¢': 'centesimi' },
@@ -59,13 +61,13 @@ export const it: Vocabulary = {
     afternoon: 'pomeriggio sera',
     is: "è e' sono era sarà sarebbe sia essere vale",
     auxiliary: 'ho hai ha hanno',
-    yields: `fa fanno viene ottieni ottiene otteniamo risulta resta restano prova scegli chiama
-      scrivi`,
+    yields: `fa fanno viene ottieni ottiene otteniamo risulta resta restano prova scegli chiama`,
     answer: 'risposta risultato soluzione soluzioni totale valore giusta giusto corretta corretto',
     option: 'opzione lettera scelta',
     interrogative: "quanto quant' quanti quante quale qual quali cosa come dove chi",
+    many: 'quanti quante',
     command: `quanto quant' qual è fa vale calcola calcolare risolvi risolvere trova il la l' valore
-      risultato di equazione se aiutami`,
+      risultato di equazione se aiutami ciao con`,
     filler: `il lo la i gli le l' un un' uno una io mi ti si ci mia tua suo sua questo penso credo
       direi secondo me che forse quindi allora dunque ehm sì proprio esattamente deve
       a di del della da in nel con al alle ore perché`,
@@ -76,5 +78,9 @@ export const it: Vocabulary = {
     simplify: 'semplifica semplificare riduci minimi',
     notation: 'decimale frazione percentuale misto impropria scientifica romani lettere',
     ratio: 'rapporto proporzione scala',
+    to: 'a',
+    remainder: 'r resto',
+    era: 'secolo anno',
+    order: 'ordine ordina',
   },
 };

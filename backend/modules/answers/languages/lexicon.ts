@@ -23,11 +23,15 @@ export type Lexicon = {
   times: Phrase<number>[];
   compoundSeam: RegExp | undefined;
   stem: (word: string) => string;
+  /** A looser stem of a folded word, in the languages that need one. */
+  root: (word: string) => string;
   hasRole: (word: { text: string } | undefined, ...roles: Role[]) => boolean;
   knows: (word: string) => boolean;
 };
 
-const WRITTEN_TIMES = { 'H : M h': 0, 'H : M': 0, 'H h M': 0, 'H M': 0, 'H h': 0 };
+export const IDIOM = 'idiom';
+
+const WRITTEN_TIMES = { 'H h M min': 0, 'H : M h': 0, 'H : M': 0, 'H h M': 0, 'H M': 0, 'H h': 0 };
 
 const longestFirst = <Meaning>(phrases: Phrase<Meaning>[]) =>
   phrases.sort((a, b) => b.words.length - a.words.length);
@@ -37,8 +41,8 @@ function buildLexicon(language: LessonLanguage, vocabulary: Vocabulary): Lexicon
   const roles = new Map(
     Object.entries(vocabulary.roles).map(([role, list]) => [role, new Set(foldWords(list))])
   );
-  const signs = Object.entries(vocabulary.signs).flatMap(([meaning, list]) =>
-    list.split(',').map((phrase) => ({ words: foldWords(phrase), meaning }))
+  const signs = Object.entries({ ...vocabulary.signs, [IDIOM]: vocabulary.idioms }).flatMap(
+    ([meaning, list]) => list.split(',').map((phrase) => ({ words: foldWords(phrase), meaning }))
   );
   const times = Object.entries({ ...vocabulary.times, ...WRITTEN_TIMES }).map(
     ([pattern, meaning]) => ({
@@ -63,6 +67,8 @@ function buildLexicon(language: LessonLanguage, vocabulary: Vocabulary): Lexicon
     times: longestFirst(times),
     compoundSeam: vocabulary.compoundSeam,
     stem: (word) => fold(vocabulary.stem(word.toLowerCase())),
+    root: (word) =>
+      (vocabulary.stemChanges ?? []).reduce((root, change) => root.replace(...change), word),
     hasRole: (word, ...wanted) => !!word && wanted.some((role) => roles.get(role)?.has(word.text)),
     knows: (word) => known.has(word) || numerals.cardinal([word]) !== undefined,
   };

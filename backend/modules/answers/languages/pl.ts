@@ -21,10 +21,24 @@ export const pl: Vocabulary = {
     [/^dwudziest(u|oma)$/, 'dwadziescia'],
     [/dziest(u|oma)$/, 'dziesci'],
     [/(?<=.)dziesieci(u|oma)$/, 'dziesiat'],
+    [/^(p|dziew|dzies)iat(k[aei]|ce)$/, '$1iec'],
+    [/^szost(k[aei]|ce)$/, 'szesc'],
+    [/^siodem(k[aei]|ce)$/, 'siedem'],
+    [/^osem(k[aei]|ce)$/, 'osiem'],
     [/^stu$/, 'sto'],
     [/^dwustu$/, 'dwiescie'],
     [/^(trzy|cztery)stu$/, '$1sta'],
     [/(?<=[cm])iuset$/, 'set'],
+  ],
+  // komórka, komórce, komórek; Praga, Pradze
+  stemChanges: [
+    [/dze$/, 'g'],
+    [/dzie$/, 'd'],
+    [/cie$/, 't'],
+    [/rze$/, 'r'],
+    [/(ami|ach|owi|ow|i?em|om|[aeiouy]+)$/, ''],
+    [/(?<=..)i?e(?=[^aeiouy]$)/, ''],
+    [/c$/, 'k'],
   ],
   numbers: { 0: 'zera zeru zerem', 1.5: 'półtora półtorej' },
   scales: {
@@ -35,6 +49,7 @@ export const pl: Vocabulary = {
   },
   parts: { 2: 'pół połowa połowę druga drugie drugiej drugich' },
   everyday: 'jeden jedna jedno jednego jednemu jednej jednym',
+  idioms: 'jeden po drugim, jeszcze jeden',
   signs: {
     '+': 'plus, dodać',
     '-': 'minus, odjąć',
@@ -45,13 +60,14 @@ export const pl: Vocabulary = {
     '²': 'do kwadratu',
     '³': 'do sześcianu',
     '√': 'pierwiastek z, pierwiastek kwadratowy z, pierwiastki z',
-    '%': 'procent, procenty',
+    '%': 'procent, procenty, procentów',
     '=': 'równa się, jest równe, jest równy, jest równa, równe',
     '<': 'jest mniejsze od, mniejsze od, jest mniejsze niż, mniejsze niż, mniejszy od',
     '>': 'jest większe od, większe od, jest większe niż, większe niż, większy od',
     '≤': 'jest mniejsze lub równe, mniejsze lub równe, co najwyżej',
     '≥': 'jest większe lub równe, większe lub równe, co najmniej',
     x: 'iks',
+    '↓': 'poniżej zera',
     π: 'pi',
   },
   units: {
@@ -85,12 +101,13 @@ export const pl: Vocabulary = {
     is: 'jest są to był była będzie być wynosi',
     auxiliary: 'ma mam',
     yields: `daje wychodzi wyjdzie wyszło otrzymasz otrzymujemy dostaniesz zostaje zostanie spróbuj
-      podstaw wybierz zaznacz nazywa wpisz`,
+      podstaw wybierz zaznacz nazywa`,
     answer: 'odpowiedź wynik wynikiem rozwiązanie rozwiązaniem wartość poprawna prawidłowa dobra',
     option: 'opcja opcję wariant litera',
     interrogative: 'ile co jaki jaka jakie który która które jak dlaczego gdzie kto',
+    many: 'ile',
     command: `ile to jest wynosi będzie oblicz policz rozwiąż znajdź wyznacz równanie wartość wynik
-      jeśli proszę pomóż mi`,
+      jeśli proszę pomóż mi cześć`,
     filler: `ja mi mój moja moim zdaniem on ona ten ta się myślę sądzę że chyba może więc czyli
       zatem no tak właśnie dokładnie musi w we na do o od po z ze a bo razem teraz godzina`,
     scaffold: `krok kroki krokach wskazówka próba próby pytanie pytania część części strona strony
@@ -101,5 +118,9 @@ export const pl: Vocabulary = {
     notation: `dziesiętny dziesiętnego dziesiętnej ułamek ułamka procent procentach mieszaną
       wykładniczej rzymskimi słownie`,
     ratio: 'stosunek skala skali',
+    to: 'do',
+    remainder: 'r reszta reszty',
+    era: 'wiek wieku rok roku r',
+    order: 'uporządkuj kolejności rosnąco malejąco',
   },
 };

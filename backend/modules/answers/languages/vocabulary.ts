@@ -22,6 +22,7 @@ export type Role =
   | 'answer'
   | 'option'
   | 'interrogative'
+  | 'many'
   /** Words that ask for nothing but the value: "work out", "please". */
   | 'command'
   /** Articles, pronouns, hedges and the like, which leave an answer as it is. */
@@ -34,7 +35,13 @@ export type Role =
   | 'simplify'
   /** Names of notations that a task may ask for. */
   | 'notation'
-  | 'ratio';
+  | 'ratio'
+  /** The word in the ratio "2 to 3". */
+  | 'to'
+  | 'remainder'
+  /** Centuries and years, which are told in ordinals and Roman numerals. */
+  | 'era'
+  | 'order';
 
 /**
  * One lesson language. Word lists are split at spaces and phrase lists at commas.
@@ -48,6 +55,8 @@ export type Vocabulary = {
   ordinalEnding: RegExp;
   /** Rules that take an inflected number word back to its plain form. */
   inflections?: [RegExp, string][];
+  /** Rules that undo what inflection does to a stem, where the stemmer does not. */
+  stemChanges?: [RegExp, string][];
   /** Where to cut words that are written together. */
   compoundSeam?: RegExp;
   /** Number words that `cardinals` does not spell, by value. */
@@ -57,7 +66,9 @@ export type Vocabulary = {
   parts: Record<string, string>;
   /** Number words that are everyday words too. */
   everyday: string;
-  /** Phrases, by the sign or unknown that they stand for. */
+  /** Phrases whose number words count nothing. */
+  idioms: string;
+  /** Phrases, by the sign or unknown that they stand for. ↓ makes the amount before it negative. */
   signs: Record<string, string>;
   /** Unit names that `Intl` lacks, by the unit's symbol. */
   units: Record<string, string>;

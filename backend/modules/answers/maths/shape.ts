@@ -94,6 +94,17 @@ export function bracketCount(expression: Expression): number {
     .reduce((count, factor) => count + countIn(factor), 0);
 }
 
+/** Whether two equal products are made of the same numbers: 2² × 3 and 2 × 2 × 3. */
+export function haveSameFactors(a: Expression, b: Expression): boolean {
+  const basesOf = (product: Expression) => {
+    const bases = asTerm(product).factors.map((factor) =>
+      shapeOf(factor.type === 'operation' && factor.operator === '^' ? factor.left : factor)
+    );
+    return [...new Set(bases)].sort().join();
+  };
+  return isOperation(b, '*') && basesOf(a) === basesOf(b);
+}
+
 /** What has been taken out of brackets and roots: the 4x of 4x(x + 3), the 2 of 2√3. */
 export function outerFactorsOf(expression: Expression): string {
   return termsOf(expression)

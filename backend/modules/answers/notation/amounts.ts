@@ -84,7 +84,11 @@ function withSmallerPart(amount: Amount, tokens: Token[], lexicon: Lexicon): Amo
   if (!unit || expression.type !== 'number' || part?.kind !== 'number') return amount;
 
   const smaller = unitAt(tokens, at + 1, lexicon);
-  if (smaller ? !measureSameThing(unit, smaller.unit) : isJoined && part.value.gte(1))
+  if (
+    smaller
+      ? !measureSameThing(unit, smaller.unit)
+      : isJoined && part.value.gte(1) && isSpelt(tokens[at + 1])
+  )
     return amount;
   const share = smaller ? smaller.unit.size.div(unit.size) : impliedShare(unit, part);
   if (!share || (smaller && share.gte(1)) || part.value.mul(share).gte(1)) return amount;
@@ -125,9 +129,16 @@ export function amountAt(tokens: Token[], start: number, lexicon: Lexicon): Amou
     return { ...amount, expression: parsed.expression.operand, unit: PERCENT };
   }
   if (currency) return amount;
+  if (amount.number?.style === 'time') return { ...amount, unit: lexicon.units.get('min') ?? null };
   // The article of "half an hour".
   const skipsArticle =
     amount.number?.style === 'everyday' && /^an?$/.test(tokens[parsed.end]?.text ?? '');
   const found = unitAt(tokens, parsed.end + (skipsArticle ? 1 : 0), lexicon);
-  return withSmallerPart({ ...amount, ...found }, tokens, lexicon);
+  const whole = withSmallerPart({ ...amount, ...found }, tokens, lexicon);
+  if (!isSign(tokens[whole.end], '↓')) return whole;
+  return {
+    ...whole,
+    expression: { type: 'negate', operand: whole.expression },
+    end: whole.end + 1,
+  };
 }

@@ -1,10 +1,10 @@
 import { LEXICONS, type Lexicon } from '../languages/lexicon.ts';
 import { numberFrom } from './digits.ts';
-import { isSign, mergeTokens, wholeNumber, type Merge, type Token } from './token.ts';
+import { isSign, isSpelt, mergeTokens, wholeNumber, type Merge, type Token } from './token.ts';
 
 const MAX_WORDS = 16;
 const SHORTEST_FOREIGN_WORD = 4;
-const ROMAN = /^(?=..)(X{0,3})(IX|IV|V?I{0,3})$/;
+const ROMAN = /^(?=.)(X{0,3})(IX|IV|V?I{0,3})$/;
 const ROMAN_ONES = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
 
 type Matcher = (tokens: Token[], index: number, lexicon: Lexicon) => Merge | null;
@@ -27,13 +27,38 @@ const cardinal: Matcher = (tokens, index, { numerals, everyday, hasRole }) => {
   return null;
 };
 
+function romanValue({ raw }: Token): number | undefined {
+  // A Ukrainian keyboard has its own І and Х.
+  const [, tens, ones = ''] = ROMAN.exec(raw.replaceAll('І', 'I').replaceAll('Х', 'X')) ?? [];
+  return tens === undefined ? undefined : tens.length * 10 + ROMAN_ONES.indexOf(ones);
+}
+
+/** "nineteen forty-five", "the tenth century", "siglo XV", "дев'ятсот вісімдесят восьмий рік" */
+const date: Matcher = (tokens, index, { hasRole, numerals }) => {
+  const [first, second] = [wholeNumber(tokens[index]), wholeNumber(tokens[index + 1])];
+  if (first?.style === 'words' && second?.style === 'words') {
+    const year = `${first.digits} ${second.digits}`;
+    return /^(1\d|20) \d\d$/.test(year) && !second.value.equals(first.value.add(1))
+      ? { end: index + 2, meaning: numberFrom(year.replace(' ', ''), 'words') }
+      : null;
+  }
+  const head = first?.style === 'words' ? first : undefined;
+  const end = index + (head ? 2 : 1);
+  const word = tokens[end - 1];
+  if (word?.kind !== 'word' || !(hasRole(tokens[end], 'era') || hasRole(tokens[index - 1], 'era')))
+    return null;
+  const value = romanValue(word) ?? numerals.ordinal(word.text);
+  return value
+    ? { end, meaning: numberFrom(String(value + Number(head?.digits ?? 0)), 'words') }
+    : null;
+};
+
 /** A Roman numeral, or one number word of another language: "the answer is cuatro". */
 const foreign: Matcher = (tokens, index, lexicon) => {
   const token = tokens[index];
   if (token?.kind !== 'word') return null;
-  const [, tens, ones = ''] = ROMAN.exec(token.raw) ?? [];
   const endsSentence = !tokens[index + 1] || tokens[index + 1]?.kind === 'sign';
-  let value = tens === undefined ? undefined : tens.length * 10 + ROMAN_ONES.indexOf(ones);
+  let value = /^\p{Lu}{2}/u.test(token.raw) ? romanValue(token) : undefined;
   if (endsSentence && token.text.length >= SHORTEST_FOREIGN_WORD && !lexicon.knows(token.text)) {
     for (const { numerals } of Object.values(LEXICONS)) value ??= numerals.cardinal([token.text]);
   }
@@ -45,16 +70,17 @@ const foreign: Matcher = (tokens, index, lexicon) => {
 /** "three point one four", "trois virgule quatorze" */
 const spokenDecimal: Matcher = (tokens, index, { hasRole }) => {
   const whole = wholeNumber(tokens[index]);
-  if (!whole || !hasRole(tokens[index + 1], 'point')) return null;
+  const from = index + (whole ? 2 : 1);
+  if (!hasRole(tokens[from - 1], 'point') || !(whole ?? isSpelt(tokens[from]))) return null;
   const places: string[] = [];
-  for (const token of tokens.slice(index + 2, index + MAX_WORDS)) {
+  for (const token of tokens.slice(from, from + MAX_WORDS)) {
     const next = wholeNumber(token);
     if (!next || next.digits.length > 3) break;
     places.push(next.digits);
   }
   if (places.length === 0) return null;
-  const meaning = numberFrom(`${whole.digits}.${places.join('')}`, 'words');
-  return { end: index + 2 + places.length, meaning };
+  const meaning = numberFrom(`${whole?.digits ?? 0}.${places.join('')}`, 'words');
+  return { end: from + places.length, meaning };
 };
 
 /** "1.5 million", "25 тисяч" */
@@ -126,6 +152,14 @@ export function mergeWholeNumbers(tokens: Token[], lexicon: Lexicon): Token[] {
 }
 
 export function mergeFractions(tokens: Token[], lexicon: Lexicon): Token[] {
-  const matchers = [spokenDecimal, scaled, spokenFraction, writtenFraction, mixedNumber, foreign];
+  const matchers = [
+    spokenDecimal,
+    date,
+    scaled,
+    spokenFraction,
+    writtenFraction,
+    mixedNumber,
+    foreign,
+  ];
   return mergeAll(matchers, tokens, lexicon);
 }

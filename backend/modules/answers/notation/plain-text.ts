@@ -77,13 +77,23 @@ const SPELLINGS: Rewrite[] = [
   [/[=-]>|⇒/g, '→'],
   [/\+\/-|(?<![\p{L}\d)] ?)\+-/gu, '±'],
   [/(?<=\d)[eE]([+-]?\d+)/g, '*10^$1'],
-  [
-    /° ?[CС](?!\p{L})| (?:celsius|цельсія|celsjusza)/giu,
-    (unit) => (unit.startsWith('°') ? '°' : ''),
-  ],
+  [/° ?[CС](?!\p{L})/giu, '°'],
+  [/(?<=(?:degr|grad|stop|градус)\p{L}{0,3}) (?:celsius|celsjusza|цельсія)/giu, ''],
+  [/(?<=\d ?)q([ck]?m)\b/g, ' $1^2'],
+  [/(?<![a-z])(?:kph|kmh)\b/g, 'km/h'],
+  [/(?<![a-z])mph\b/g, 'mile/h'],
+  [/(?<=\d)'(?=\d\d?(?![\d"']))/g, ','],
   [/° ?F(?!\p{L})|degrees fahrenheit/giu, '℉'],
   [/(?<![\p{L}.])([ap])\. ?m\b\.?/giu, '$1m'],
   [/(?<!\p{L})(кв|куб|sq|тис|tys|грн|год|godz)\./gu, '$1 '],
+  [/\bz\. ?B\./g, 'zB'],
+  [
+    /(?<=\d[.,]\d{0,3}?)(\d{1,3}?)\1{1,20}\.\.\.|(?<=\d\.)(\d)\2{0,20} (?:recurring|repeating)/g,
+    '($1$2)',
+  ],
+  [/(?<=\d)(?:st|nd|rd|th|ème|er)(?!\p{L})|(?<=\b[IVX]{1,6})(?:e|ème)(?= siècle)/gu, ''],
+  [/(?<=\d) ?r(?=\d)/gi, ' r '],
+  [/(?<!\p{L})\p{L} ?[=∈] ?(?=\{)/gu, ''],
   // The roots x₁ and x₂ are values of one unknown.
   [/(?<![\p{L}\d] ?[*/+-]|[\p{L}\d])(?<!\d )([xх])(?:1,2|[123])(?= ?=)/giu, '$1'],
 ];

@@ -1,11 +1,12 @@
 import type { LessonLanguage } from '../../../../schemas/languages.ts';
 import { languageOf, LEXICONS, type Lexicon } from '../languages/lexicon.ts';
+import { unknownsOf } from '../maths/expression.ts';
 import type { Amount, Span } from './amounts.ts';
 import { mergeFractions, mergeWholeNumbers } from './number-words.ts';
 import { toPlainText } from './plain-text.ts';
 import { scan } from './scan.ts';
 import { findStatements, type Statement } from './statements.ts';
-import { markSymbols, mergeSpokenSigns } from './symbols.ts';
+import { markSymbols, mergeSpokenSigns, ratiosAsFractions } from './symbols.ts';
 import { mergeTimes } from './times.ts';
 import type { Token } from './token.ts';
 
@@ -17,8 +18,10 @@ export type Context = {
   language: LessonLanguage;
   /** Letters that are unknowns, so that "5m" is no length. */
   unknowns?: ReadonlySet<string>;
-  /** Whether "12:30" is a time of day and not a division. */
-  tellsTime?: boolean;
+  /** What "12:30" is, when it is no division. */
+  colon?: 'time' | 'ratio';
+  /** The "quarters" of "How many quarters make 2?", which an answer counts and does not divide by. */
+  counted?: string;
 };
 
 export type Reading = {
@@ -31,16 +34,19 @@ export type Reading = {
 /** The one reader of notation: questions, keys, children's messages and the tutor's replies. */
 export function read(
   source: string,
-  { language, unknowns = new Set(), tellsTime }: Context
+  { language, unknowns = new Set(), colon, counted }: Context
 ): Reading {
   let text = toPlainText(source.slice(0, MAX_TEXT_LENGTH));
   const spoken = languageOf(text, language);
   const lexicon = LEXICONS[spoken];
   if (lexicon.compoundSeam) text = text.replace(lexicon.compoundSeam, ' ');
-  if (tellsTime) text = text.replace(/(?<=\b\d\d?)\.(?=[0-5]\d\b)/g, ':');
+  if (colon === 'time') text = text.replace(/(?<=\b\d\d?)\.(?=[0-5]\d(?!\d))/g, ':');
 
-  let tokens = mergeWholeNumbers(mergeSpokenSigns(scan(text, spoken, language), lexicon), lexicon);
-  if (tellsTime) tokens = mergeTimes(tokens, lexicon);
+  let tokens = scan(text, spoken, language);
+  if (counted) tokens = tokens.filter(({ raw }) => lexicon.stem(raw) !== lexicon.stem(counted));
+  tokens = mergeWholeNumbers(mergeSpokenSigns(tokens, lexicon), lexicon);
+  if (colon === 'time') tokens = mergeTimes(tokens, lexicon);
+  if (colon === 'ratio') tokens = ratiosAsFractions(tokens, lexicon);
   return readTokens(markSymbols(mergeFractions(tokens, lexicon), lexicon, unknowns), lexicon);
 }
 
@@ -53,4 +59,8 @@ export function readTokens(tokens: Token[], lexicon: Lexicon): Reading {
 export function tokensOutside(tokens: Token[], spans: Span[]): Token[] {
   const inside = new Set(spans.flatMap(({ start, end }) => tokens.slice(start, end)));
   return tokens.filter((token) => !inside.has(token));
+}
+
+export function unknownsIn(amounts: Amount[]): Set<string> {
+  return new Set(amounts.flatMap(({ expression }) => unknownsOf(expression)));
 }

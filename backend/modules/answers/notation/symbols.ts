@@ -1,4 +1,4 @@
-import type { Lexicon } from '../languages/lexicon.ts';
+import { IDIOM, type Lexicon } from '../languages/lexicon.ts';
 import { unitSpelling } from '../languages/units.ts';
 import { PI } from '../maths/expression.ts';
 import { isSign, isSpelt, mergeTokens, type Token } from './token.ts';
@@ -14,12 +14,20 @@ export function mergeSpokenSigns(tokens: Token[], lexicon: Lexicon): Token[] {
       ?.find(({ words }) => words.every((word, offset) => tokens[index + offset]?.text === word));
     if (!phrase) return null;
     const { words, meaning } = phrase;
-    return {
-      end: index + words.length,
-      meaning: /\p{L}/u.test(meaning)
-        ? { kind: 'symbol', name: meaning }
-        : { kind: 'sign', sign: meaning },
-    };
+    const end = index + words.length;
+    if (meaning === IDIOM) return { end, meaning: { kind: 'word' } };
+    if (/\p{L}/u.test(meaning)) return { end, meaning: { kind: 'symbol', name: meaning } };
+    return { end, meaning: { kind: 'sign', sign: meaning } };
+  });
+}
+
+/** "2:3" and "2 to 3" cancel and compare as 2/3 does. */
+export function ratiosAsFractions(tokens: Token[], lexicon: Lexicon): Token[] {
+  return tokens.map((token, index) => {
+    const joinsNumbers =
+      tokens[index - 1]?.kind === 'number' && tokens[index + 1]?.kind === 'number';
+    const isRatio = joinsNumbers && (isSign(token, ':') || lexicon.hasRole(token, 'to'));
+    return isRatio ? { ...token, kind: 'sign', sign: '/' } : token;
   });
 }
 
@@ -35,7 +43,7 @@ function isTimesSign(tokens: Token[], index: number, unknowns: ReadonlySet<strin
 function standsInFormula(tokens: Token[], index: number, lexicon: Lexicon): boolean {
   const [before, token, after] = [tokens[index - 1], tokens[index], tokens[index + 1]];
   if (!token) return false;
-  const isWord = lexicon.hasRole(token, 'filler', 'and', 'or');
+  const isWord = lexicon.hasRole(token, 'filler', 'auxiliary', 'and', 'or');
   const isOperator = (sign: Token | undefined) =>
     isSign(sign, OPERATORS) && !(isWord && isSpelt(sign));
   const isUnit = (word: Token | undefined) => !!word && lexicon.units.has(unitSpelling(word.raw));
@@ -43,7 +51,12 @@ function standsInFormula(tokens: Token[], index: number, lexicon: Lexicon): bool
   if (isUnit(token)) {
     if (isSign(before, '/') && isUnit(tokens[index - 2])) return false;
     if (before?.kind === 'number')
-      return token.glued && isSign(after, '+-(') && !isUnit(tokens[index + 3]);
+      return (
+        token.glued &&
+        isSign(after, '+-(=') &&
+        !isSign(tokens[index + 2], '_?.') &&
+        !isUnit(tokens[index + 3])
+      );
   }
   if (token.glued && (before?.kind === 'number' || isSign(before, ')'))) return true;
   // The "y" of "3 y -3" is followed by a negative number, not by a subtraction.
@@ -72,13 +85,14 @@ export function markSymbols(
 
     const isKnown = letters.every((letter) => unknowns.has(letter));
     const inFormula = standsInFormula(tokens, index, lexicon);
+    const isPlainWord =
+      lexicon.hasRole(token, 'filler', 'auxiliary', 'and', 'or') &&
+      index + 1 < tokens.length &&
+      !isSign(tokens[index + 1], '=+².?:');
     const isSymbol =
       letters.length > 1
         ? isKnown && inFormula
-        : name === 'x' ||
-          inFormula ||
-          (isKnown &&
-            (!lexicon.hasRole(token, 'filler', 'and', 'or') || isSign(tokens[index + 1], '=')));
+        : name === 'x' || inFormula || (isKnown && !isPlainWord);
     if (!isSymbol) return token;
     return letters.map((letter, at) => ({
       kind: 'symbol',

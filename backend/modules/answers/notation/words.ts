@@ -1,6 +1,7 @@
 import type { Lexicon } from '../languages/lexicon.ts';
+import type { Role } from '../languages/vocabulary.ts';
 import type { Span } from './amounts.ts';
-import type { Reading } from './read.ts';
+import { tokensOutside, type Reading } from './read.ts';
 import { isSign, isSpelt, type Token } from './token.ts';
 
 export const SENTENCE_ENDS = '.!?\n';
@@ -21,6 +22,18 @@ export function isContent(token: Token, { hasRole }: Lexicon): boolean {
   );
 }
 
+/** The words of a text beside its maths, without "I think it's about" and the like. */
+export function wordsBesideValues({ tokens, statements, lexicon }: Reading): Token[] {
+  return tokensOutside(tokens, statements).filter(
+    (token) =>
+      isContent(token, lexicon) && !lexicon.hasRole(token, 'or', 'roughly', 'remainder', 'era')
+  );
+}
+
+export function mentions({ tokens, lexicon }: Reading, ...roles: Role[]): boolean {
+  return tokens.some((token) => lexicon.hasRole(token, ...roles));
+}
+
 export function contentOf({ tokens, lexicon }: Pick<Reading, 'tokens' | 'lexicon'>): Token[] {
   return tokens.filter((token) => isContent(token, lexicon));
 }
@@ -33,9 +46,12 @@ export function wordingOf({ tokens }: Pick<Reading, 'tokens'>): string {
     .join(' ');
 }
 
+export function spellingOf({ tokens }: Pick<Reading, 'tokens'>): string {
+  return tokens.map(({ raw }) => raw).join(' ');
+}
+
 /** The sentence or clause around a span. */
-export function spanAround(tokens: Token[], span: Span, ends: string): Span {
-  const reach = 40;
+export function spanAround(tokens: Token[], span: Span, ends: string, reach = 40): Span {
   let { start, end } = span;
   while (start > Math.max(0, span.start - reach) && !isSign(tokens[start - 1], ends)) start--;
   while (end < Math.min(tokens.length, span.end + reach) && !isSign(tokens[end], ends)) end++;
@@ -58,28 +74,17 @@ export function isSameWord(a: Token, b: Token, { stem }: Lexicon): boolean {
   return shared > 2 && ending <= MAX_ENDING && stem(a.raw) === stem(b.raw);
 }
 
-// Polish and Ukrainian change the stem too: Київ, Києва; кисень, кисню; komórka, komórce.
-const STEM_CHANGES: [RegExp, string][] = [
-  [/(ами|ями|ові|еві|ом|ем|ою|ею|ах|ях|ам|ям|[аеєиіоуюяь]+)$/, ''],
-  [/(?<=..)[еєіо](?=[^аеєиіоуюя]$)/, ''],
-  [/ц$/, 'к'],
-  [/з$/, 'г'],
-  [/(?<=[^aeiouyn])ce$/, 'ka'],
-  [/dze$/, 'ga'],
-  [/dzie$/, 'da'],
-];
-const rootOf = (word: string) =>
-  STEM_CHANGES.reduce((root, change) => root.replace(...change), word);
-
 /** Generous, for the guard: any form of the word would give it away. */
 export function isFormOfWord(a: Token, b: Token, lexicon: Lexicon): boolean {
   if (a.kind !== 'word' || b.kind !== 'word' || a.text === b.text) return isSameWord(a, b, lexicon);
   const shared = sharedLength(a.text, b.text);
   if (shared < 2) return false;
   const ending = Math.max(a.text.length, b.text.length) - shared;
-  if (shared >= 6 && ending <= MAX_ENDING) return true;
+  // Stemmers miss mitochondria and mitochondrion, or photosynthesis and photosynthetic.
+  if (shared >= 6 && ending <= (shared >= 9 ? 3 : MAX_ENDING)) return true;
   if (shared > 2 && lexicon.stem(a.raw) === lexicon.stem(b.raw)) return true;
-  return rootOf(a.text).length > 2 && rootOf(a.text) === rootOf(b.text);
+  const root = lexicon.root(a.text);
+  return root.length > 2 && root === lexicon.root(b.text);
 }
 
 export function holdsWord(

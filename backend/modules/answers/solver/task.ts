@@ -1,6 +1,6 @@
 import type { LessonLanguage } from '../../../../schemas/languages.ts';
-import { unknownsOf, type Expression } from '../maths/expression.ts';
-import { read, tokensOutside, type Reading } from '../notation/read.ts';
+import type { Expression } from '../maths/expression.ts';
+import { read, tokensOutside, unknownsIn, type Reading } from '../notation/read.ts';
 import { unknownNamedBy, type Statement } from '../notation/statements.ts';
 import { isSign } from '../notation/token.ts';
 
@@ -9,13 +9,14 @@ export type Task =
   | { kind: 'equation'; left: Expression; right: Expression; unknown: string };
 
 const MAX_TASK_LENGTH = 300;
+const EXERCISE_NUMBER = /^\s*(?:\d{1,3}|\p{L})\)\s/u;
 
 // Each of these has a second meaning that a person might have had in mind.
 const AMBIGUOUS = [
   /[\d)]!/, // a factorial
   /\d:[0-5]\d(?!\d).*[+\-−]|[+\-−].*\d:[0-5]\d(?!\d)|\d:0\d/, // times of day
   /\b(1\d|20)\d\d ?[-–] ?(1\d|20)\d\d\b(?<=^\D*\S+)/, // a span of years
-  /[/÷:] ?[\d.,]+(\(|[a-zх](?!\p{L}| ?\d))/u, // 6 ÷ 2(1 + 2), 1/2x
+  /[\d)] ?[/÷:] ?[\d.,]+(\(|[a-zх](?!\p{L}| ?\d))/u, // 6 ÷ 2(1 + 2), 1/2x
   /\d+([/-])\d+\1\d{4}/, // a date
   /[+\-−] ?[\d.,]+ ?%(?! ?[\p{L}*×·])/u, // 50 + 10%, which a shop would make 55
   /\d[xх]\d.*=.*\d/iu, // 2x2 = 8, with a square typed flat
@@ -32,7 +33,7 @@ function taskOf({ terms }: Statement, sought: (string | null)[]): Task | null {
   if (!left || more.length > 0) return null;
   if (terms.some(({ relation, twin, unit }) => (relation ?? '=') !== '=' || !!twin || !!unit))
     return null;
-  const [unknown, ...others] = new Set(terms.flatMap(({ expression }) => unknownsOf(expression)));
+  const [unknown, ...others] = unknownsIn(terms);
   if (others.length > 0 || sought.some((name) => name !== unknown)) return null;
 
   if (!right)
@@ -46,9 +47,9 @@ function taskOf({ terms }: Statement, sought: (string | null)[]): Task | null {
 export function readTask(question: string, language: LessonLanguage): Task | null {
   if (question.length > MAX_TASK_LENGTH || AMBIGUOUS.some((pattern) => pattern.test(question)))
     return null;
-  const draft = read(question, { language });
-  const unknowns = new Set(draft.amounts.flatMap(({ expression }) => unknownsOf(expression)));
-  const reading = read(question, { language, unknowns });
+  const text = question.replace(EXERCISE_NUMBER, '');
+  const unknowns = unknownsIn(read(text, { language }).amounts);
+  const reading = read(text, { language, unknowns });
   if (!asksOnlyForValue(reading)) return null;
   // "1.125" may be a German thousand or a calculator's decimal.
   if (
