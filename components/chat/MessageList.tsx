@@ -35,7 +35,9 @@ export function MessageList(props: Props) {
   const { t } = useTranslation('chat');
   const [enlarged, setEnlarged] = useState<ChatMessage | null>(null);
   const [reported, setReported] = useState<ChatMessage | null>(null);
-  const { onViewportLayout, listProps } = useFollowNewest(messages.length, reader === 'child');
+  // What comes under the messages is the news, unless there is a solution to read first.
+  const newest = footer && !messages.at(-1)?.solution ? messages.length : messages.length - 1;
+  const { onViewportLayout, listProps } = useFollowNewest(newest, reader === 'child');
 
   const [countAtOpening] = useState(messages.length);
   const arrived = messages.length > countAtOpening ? messages.at(-1) : undefined;

@@ -7,25 +7,27 @@ import type { ChatMessage } from './chat-message';
 
 /** How far up the reader may drift and still count as being at the newest message. */
 const SLACK = 64;
+const MARGIN = 8;
 
 /**
  * Keeps the newest message in view as rows grow and the keyboard moves, until the reader scrolls
  * up. FlashList's own autoscroll loses it in both cases, and would skip the start of a long reply.
+ * An `index` past the last row stands for the footer.
  */
-export function useFollowNewest(count: number, enabled: boolean) {
+export function useFollowNewest(index: number, enabled: boolean) {
   const list = useRef<FlashListRef<ChatMessage>>(null);
   const view = useRef({ height: 0, contentHeight: 0, offset: 0, following: true });
-  const [countAtOpening] = useState(count);
-  const animated = !useReducedMotion() && count !== countAtOpening;
+  const [indexAtOpening] = useState(index);
+  const animated = !useReducedMotion() && index !== indexAtOpening;
 
   useLayoutEffect(() => {
     view.current.following = true;
-  }, [count]);
+  }, [index]);
 
   function restingOffset() {
     const end = view.current.contentHeight - view.current.height;
-    const newest = list.current?.getLayout(count - 1)?.y ?? end;
-    return Math.max(0, Math.min(end, newest + (list.current?.getFirstItemOffset() ?? 0) - 8));
+    const newest = list.current?.getLayout(index)?.y ?? end;
+    return Math.max(0, Math.min(end, newest + (list.current?.getFirstItemOffset() ?? 0) - MARGIN));
   }
 
   function follow() {

@@ -1,6 +1,8 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/forms/Button';
+import { IconButton } from '@/components/forms/IconButton';
 import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { makeStyles, useTheme, type Tone } from '@/lib/theme';
@@ -13,11 +15,13 @@ type Props = {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => unknown };
+  onClose?: () => void;
 };
 
 /** A message in the flow of a screen. Screen readers speak red and amber ones as they appear. */
-export function Notice({ message, title, tone = 'blue', icon, action }: Props) {
+export function Notice({ message, title, tone = 'blue', icon, action, onClose }: Props) {
   const styles = useStyles();
+  const { t } = useTranslation();
   const backgroundColor = useTheme().tones[tone].tint;
   const urgent = tone === 'red' || tone === 'amber';
   useAnnouncement(urgent ? (title ?? message) : undefined);
@@ -38,6 +42,11 @@ export function Notice({ message, title, tone = 'blue', icon, action }: Props) {
           <Button {...action} compact variant="outline" tone={tone} style={styles.action} />
         )}
       </View>
+      {onClose && (
+        <View style={styles.close}>
+          <IconButton icon="x" label={t('close')} tone={tone} onPress={onClose} />
+        </View>
+      )}
     </View>
   );
 }
@@ -45,5 +54,6 @@ export function Notice({ message, title, tone = 'blue', icon, action }: Props) {
 const useStyles = makeStyles(({ space, radius }) => ({
   notice: { flexDirection: 'row', gap: space.md, padding: space.md, borderRadius: radius.control },
   body: { flex: 1 },
+  close: { margin: -space.md },
   action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.sm },
 }));

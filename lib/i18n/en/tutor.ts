@@ -7,7 +7,7 @@ export const tutor = {
   },
   menu: {
     open: 'My profile',
-    note: 'Your unfinished work will wait for you behind your PIN.',
+    note: 'Anything you haven’t sent will wait for you behind your PIN.',
     switch: 'Switch child',
   },
   ask: {

@@ -35,7 +35,8 @@ export function useSaveChat() {
     void queryClient.cancelQueries({ queryKey: chatKey(id) });
     queryClient.setQueryData(chatKey(id), chat);
 
-    const open = { id, subject: chat.subject, question: chat.messages[0]?.text ?? '' };
+    const question = chat.messages.find(({ flagged }) => !flagged)?.text ?? '';
+    const open = { id, subject: chat.subject, question };
     queryClient.setQueryData(
       profileQuery.queryKey,
       (profile) => profile && { ...profile, openSession: status === 'active' ? open : null }

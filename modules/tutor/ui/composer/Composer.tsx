@@ -15,6 +15,7 @@ import { DeviceNotice, type DeviceProblem } from './DeviceNotice';
 import { DictationButtons } from './DictationButtons';
 import { DraftField } from './DraftField';
 import { LengthNote } from './LengthNote';
+import { Listening } from './Listening';
 import { PhotoButton } from './PhotoButton';
 import { PhotoPreview } from './PhotoPreview';
 import { SignKeys } from './SignKeys';
@@ -45,18 +46,21 @@ export function Composer({ place, subjectKey, send }: Props) {
     editDraft(place, { text: typed });
   });
 
-  const keys = <SignKeys subjectKey={subjectKey} onPress={insert} />;
+  const keys = dictation.listening ? (
+    <Listening />
+  ) : (
+    <SignKeys subjectKey={subjectKey} onPress={insert} />
+  );
   return (
     <View style={styles.composer}>
+      {problem && <DeviceNotice problem={problem} onClose={() => setProblem(null)} />}
       {draft?.photo && <PhotoPreview photo={draft.photo} onRemove={photo.remove} />}
       <View style={styles.row}>
         <DraftField
           {...field}
           roomy={roomy}
           aria-label={t(`composer.${place.screen}.label`)}
-          placeholder={t(
-            dictation.listening ? 'dictation.listening' : `composer.${place.screen}.placeholder`
-          )}
+          placeholder={t(`composer.${place.screen}.placeholder`)}
         />
         {send && (
           <IconButton
@@ -84,7 +88,6 @@ export function Composer({ place, subjectKey, send }: Props) {
         />
         {!roomy && keys}
       </View>
-      {problem && <DeviceNotice problem={problem} />}
     </View>
   );
 }

@@ -9,10 +9,10 @@ import type { PhotoProblem } from '../../data/useDraftPhoto';
 
 export type DeviceProblem = SpeechProblem | PhotoProblem;
 
-type Props = { problem: DeviceProblem };
+type Props = { problem: DeviceProblem; onClose: () => void };
 
 /** Says why the microphone or camera gave nothing. Only a refusal can be undone in settings. */
-export function DeviceNotice({ problem }: Props) {
+export function DeviceNotice({ problem, onClose }: Props) {
   const { t } = useTranslation('tutor', { keyPrefix: 'device' });
   const { links } = useServices();
 
@@ -25,6 +25,7 @@ export function DeviceNotice({ problem }: Props) {
       tone="amber"
       icon={problem.startsWith('speech') ? 'mic-off' : 'camera-off'}
       message={t(problem)}
+      onClose={onClose}
       action={
         problem.endsWith('denied') ? { label: t('openSettings'), onPress: openSettings } : undefined
       }

@@ -1,5 +1,6 @@
+import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Touchable } from '@/components/forms/Touchable';
 import { Disc } from '@/components/layout/Disc';
@@ -21,42 +22,53 @@ export function SignKeys({ subjectKey, onPress }: Props) {
   if (names.length === 0) return null;
 
   return (
-    <ScrollView
-      horizontal
-      role="toolbar"
-      aria-label={t('composer.signs')}
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      style={styles.keys}
-    >
-      {names.map((name) => (
-        <Touchable
-          key={name}
-          aria-label={t(`signs.${name}`)}
-          style={styles.key}
-          onPress={() => {
-            haptics.play('selection');
-            onPress(SIGNS[name]);
-          }}
-        >
-          <Disc size={40} radius={radius.control} fill={colors.quiet}>
-            <Text variant="header" allowFontScaling={false}>
-              {/* A raised or lowered digit is a speck unless it has something to lean on. */}
-              {/\p{No}/u.test(SIGNS[name]) && (
-                <Text color="muted" allowFontScaling={false}>
-                  x
-                </Text>
-              )}
-              {SIGNS[name]}
-            </Text>
-          </Disc>
-        </Touchable>
-      ))}
-    </ScrollView>
+    <View style={styles.frame}>
+      <ScrollView
+        horizontal
+        role="toolbar"
+        aria-label={t('composer.signs')}
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        contentContainerStyle={styles.keys}
+      >
+        {names.map((name) => (
+          <Touchable
+            key={name}
+            aria-label={t(`signs.${name}`)}
+            style={styles.key}
+            onPress={() => {
+              haptics.play('selection');
+              onPress(SIGNS[name]);
+            }}
+          >
+            <Disc size={40} radius={radius.control} fill={colors.quiet}>
+              <Text variant="header" allowFontScaling={false}>
+                {/* A raised or lowered digit is a speck unless it has something to lean on. */}
+                {/\p{No}/u.test(SIGNS[name]) && (
+                  <Text color="muted" allowFontScaling={false}>
+                    x
+                  </Text>
+                )}
+                {SIGNS[name]}
+              </Text>
+            </Disc>
+          </Touchable>
+        ))}
+      </ScrollView>
+      <LinearGradient
+        colors={[`${colors.card}00`, colors.card]}
+        start={[0, 0]}
+        end={[1, 0]}
+        style={styles.fade}
+      />
+    </View>
   );
 }
 
-const useStyles = makeStyles(({ size }) => ({
-  keys: { flexGrow: 0 },
+const useStyles = makeStyles(({ size, space }) => ({
+  frame: { flexShrink: 1 },
+  keys: { paddingRight: space.xxl },
+  // Hints that the row goes on, however many keys happen to fit.
+  fade: { position: 'absolute', top: 0, right: 0, bottom: 0, width: 32, pointerEvents: 'none' },
   key: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
 }));

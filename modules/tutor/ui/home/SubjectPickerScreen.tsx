@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { TutorFace } from '@/components/art/TutorFace';
 import { QueryView } from '@/components/feedback/QueryView';
@@ -15,9 +16,11 @@ import { ProfileMenu } from './ProfileMenu';
 import { SubjectGrid } from './SubjectGrid';
 
 const QUERY_KEYS = [profileQuery.queryKey, subjectsQuery.queryKey];
+const ROOM_FOR_FACE = 360;
 
 export function SubjectPickerScreen() {
   const { t } = useTranslation('tutor', { keyPrefix: 'home' });
+  const { width, fontScale } = useWindowDimensions();
   const refresh = useRefresh(QUERY_KEYS);
   const subjects = useSubjects();
   const profile = useProfile();
@@ -30,7 +33,7 @@ export function SubjectPickerScreen() {
       onRefresh={refresh}
       hero={
         <Hero
-          leading={<TutorFace size={56} mood="happy" />}
+          leading={width / fontScale >= ROOM_FOR_FACE && <TutorFace size={56} mood="happy" />}
           title={t('greeting', { name })}
           subtitle={t('prompt')}
           actions={<ProfileMenu name={name} />}
