@@ -1,4 +1,4 @@
-import { queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
+import { noop, queryOptions, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { api, unwrap } from '@/lib/api';
@@ -17,8 +17,8 @@ export function useWeekSummary(weekStart: string | undefined) {
   const query = useQuery(weekQuery(weekStart));
   const earlierWeek = query.data?.earlierWeek;
   useEffect(() => {
-    if (earlierWeek)
-      void queryClient.prefetchQuery({ ...weekQuery(earlierWeek), staleTime: Infinity });
+    if (!earlierWeek) return;
+    queryClient.query({ ...weekQuery(earlierWeek), staleTime: Infinity }).catch(noop);
   }, [queryClient, earlierWeek]);
   return query;
 }

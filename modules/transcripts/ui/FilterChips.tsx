@@ -19,6 +19,7 @@ const ALL = 'all';
 export function FilterChips({ label, allLabel, options, value, onChange }: Props) {
   const [starts, setStarts] = useState<Record<string, number>>({});
   const chosen = value ?? ALL;
+  if (options && options.length < 2) return null;
   return (
     <ChipRow role="radiogroup" label={label} chosenAt={starts[chosen]}>
       {[{ id: ALL, name: allLabel }, ...(options ?? [])].map(({ id, name }) => (

@@ -9,9 +9,9 @@ import type { SessionDetails } from '@/schemas/transcripts';
 
 import { attemptsMade } from '../logic/session-facts';
 
-type Props = { session: SessionDetails };
+type Props = { session: SessionDetails; withMinutes?: boolean };
 
-export function SessionPills({ session }: Props) {
+export function SessionPills({ session, withMinutes }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('transcripts');
   const format = useFormat();
@@ -24,7 +24,7 @@ export function SessionPills({ session }: Props) {
         <Pill tone="blue" icon="message-circle" label={t('stillGoing')} />
       )}
       <Pill icon="edit-3" label={count > 0 ? t('attempts', { count }) : t('noAttempts')} />
-      {session.minutes > 0 && <Pill icon="clock" label={format.duration(session.minutes)} />}
+      {withMinutes && <Pill icon="clock" label={format.duration(session.minutes)} />}
       {session.flagged && <Pill tone="red" icon="flag" label={t('flagged')} />}
     </View>
   );

@@ -20,16 +20,13 @@ export function SessionsScreen() {
   const styles = useStyles();
   const { t } = useTranslation('transcripts');
   const isTablet = useIsTablet();
-  const { filter, children, subjects, chosenNames, change } = useSessionFilter();
+  const { filter, children, subjects, change } = useSessionFilter();
   const feed = useSessions(filter);
   const [chosenId, setChosenId] = useState<string>();
   const openId = isTablet ? feed.sessions.find(({ id }) => id === chosenId)?.id : undefined;
 
   const list = (
-    <Screen
-      scroll={false}
-      header={<Header title={t('title')} subtitle={chosenNames.join(' · ')} />}
-    >
+    <Screen scroll={false} header={<Header title={t('title')} />}>
       <View style={styles.filters}>
         <FilterChips
           label={t('filter.child')}

@@ -32,7 +32,7 @@ export function TranscriptHead({ transcript: { session, messages } }: Props) {
         <Text selectable variant="cardTitle">
           {session.question || t('noQuestion')}
         </Text>
-        <SessionPills session={session} />
+        <SessionPills withMinutes session={session} />
       </Card>
     </View>
   );

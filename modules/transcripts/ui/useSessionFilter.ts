@@ -28,9 +28,6 @@ export function useSessionFilter() {
     filter: { childId, subjectId },
     children,
     subjects,
-    chosenNames: [...(children ?? []), ...(subjects ?? [])]
-      .filter(({ id }) => id === childId || id === subjectId)
-      .map(({ name }) => name),
     change: (changes: Filter) => router.setParams(changes),
   };
 }
