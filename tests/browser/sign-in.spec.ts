@@ -19,7 +19,7 @@ test('Welcome switches language, and remembers it', async ({ page }) => {
   await page.getByRole('radio', { name: 'Українська' }).click();
   await expectAccessible(page);
   await page.reload();
-  await button(page, 'Я дитина').click();
+  await button(page, /Я дитина/).click();
   await expect(page.getByLabel('Код родини')).toBeVisible();
 });
 
@@ -28,7 +28,7 @@ test.describe('on a Ukrainian device in dark mode', () => {
 
   test('the app starts in Ukrainian', async ({ page }) => {
     await page.goto('/');
-    await button(page, 'Я мама чи тато').click();
+    await button(page, /Я мама чи тато/).click();
     await button(page, 'Надіслати код').click();
     await expect(page.getByRole('alert')).toContainText('Введіть адресу');
     await expectAccessible(page);
@@ -68,10 +68,10 @@ test.describe('a parent', () => {
     await expect(page.getByText(parent.familyCode)).toBeVisible();
     await expectAccessible(page);
 
-    await page.goto('/parent/settings');
+    await page.goto('/parent/summary');
     await expect(heading(page, 'Your family is ready')).toBeVisible();
     await button(page, 'Sign out').click();
-    await expect(button(page, "I'm a parent")).toBeVisible();
+    await expect(button(page, /I'm a parent/)).toBeVisible();
     await parentSignsIn(page, backend, email);
     await button(page, 'I agree').click();
 
@@ -87,7 +87,7 @@ test.describe('a parent', () => {
     const readCodeAndLeave = async () => {
       const code = await page.getByText(/^[A-Z2-9]{6}$/).textContent();
       await button(page, 'Sign out').click();
-      await button(page, "I'm a parent").click();
+      await button(page, /I'm a parent/).click();
       return code;
     };
 
@@ -172,7 +172,7 @@ test.describe('a child', () => {
     await expectAccessible(page);
 
     await page.goto('/');
-    await button(page, "I'm a child").click();
+    await button(page, /I'm a child/).click();
     await expect(button(page, 'Mia')).toBeVisible();
   });
 
@@ -182,7 +182,7 @@ test.describe('a child', () => {
   }) => {
     const { parent, child } = await createFamily(backend);
     await childSignsIn(page, parent.familyCode, child);
-    await page.goto('/parent/settings');
+    await page.goto('/parent/summary');
     await expect(page).toHaveURL('/child');
 
     await page.goto('/nowhere');
@@ -199,9 +199,33 @@ test.describe('a child', () => {
     await page.reload();
 
     await expect(page.getByRole('alert')).toContainText('You’ve been signed out');
-    await button(page, "I'm a child").click();
+    await button(page, /I'm a child/).click();
     await button(page, 'Mia').click();
     await typePin(page, '7777');
     await expect(page).toHaveURL('/child');
   });
+});
+
+test('after a hand-over, going back shows nothing of the parent', async ({ page, backend }) => {
+  const { parent, child } = await createFamily(backend);
+  await parentSignsIn(page, backend, parent.email);
+  await page.getByRole('tab', { name: 'Summary' }).click();
+  await page.getByRole('tab', { name: 'Children' }).click();
+  await expect.poll(() => storedText(page)).toContain(parent.email);
+
+  const signedOut = page.waitForResponse('**/auth/signout');
+  await page.getByRole('button', { name: 'Hand over to a child' }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /hand over/i })
+    .click();
+  expect((await signedOut).ok()).toBe(true);
+  await button(page, 'Mia').click();
+  await typePin(page, child.pin);
+  await expect(page).toHaveURL('/child');
+  expect(await storedText(page)).not.toContain(parent.email);
+
+  await page.goBack();
+  await expect(page.getByRole('tab')).toHaveCount(0);
+  await expect(page).not.toHaveURL(/parent/);
 });

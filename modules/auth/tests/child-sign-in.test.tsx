@@ -15,7 +15,7 @@ async function openPad(reply) {
     familyCode,
     replies: { ...roster, 'POST /child/signin': reply },
   });
-  await tap('Mia');
+  await tap(/Mia/);
   return app;
 }
 
@@ -24,7 +24,7 @@ test('a code typed with spaces and Cyrillic letters finds the family', async () 
   await fireEvent.changeText(await screen.findByLabelText('Family code'), ' кх7-р2м ');
   await tap('Next');
 
-  expect(await screen.findByRole('button', { name: 'Mia' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: /Mia/ })).toBeOnTheScreen();
   expect(sent('POST /child/lookup')).toMatchObject([{ body: { familyCode } }]);
 });
 

@@ -24,7 +24,7 @@ async function askForCode(extraReplies = {}) {
 test('Welcome switches to Ukrainian', async () => {
   await renderApp('/');
   await fireEvent.press(await screen.findByRole('radio', { name: 'Українська' }));
-  await press('Я мама чи тато');
+  await press(/Я мама чи тато/);
   expect(await screen.findByRole('heading', { name: 'Вхід для батьків' })).toBeOnTheScreen();
 });
 

@@ -13,12 +13,7 @@ export function PersonButton({ picture, label, hint, tone = 'grey', onPress }: P
   const styles = useStyles();
   const backgroundColor = useTheme().tones[tone].tint;
   return (
-    <Touchable
-      aria-label={label}
-      accessibilityHint={hint}
-      onPress={onPress}
-      style={[styles.button, { backgroundColor }]}
-    >
+    <Touchable onPress={onPress} style={[styles.button, { backgroundColor }]}>
       {picture}
       <View style={styles.texts}>
         <Text variant="cardTitle">{label}</Text>

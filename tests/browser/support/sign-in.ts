@@ -6,7 +6,7 @@ const button = (page, name) => page.getByRole('button', { name, exact: true });
 /** From Welcome to the dashboard, or to the consent screen of a family that has not agreed. */
 export async function parentSignsIn(page, backend, email) {
   await page.goto('/');
-  await button(page, "I'm a parent").click();
+  await button(page, /I'm a parent/).click();
   await page.getByLabel('E-mail').fill(email);
   await button(page, 'Send code').click();
   await expect(page.getByLabel('6-digit code')).toBeVisible();
@@ -21,7 +21,7 @@ export async function typePin(page, pin) {
 /** From Welcome to the child picker, whichever family the device remembers. */
 export async function openPicker(page, familyCode) {
   await page.goto('/');
-  await button(page, "I'm a child").click();
+  await button(page, /I'm a child/).click();
   const field = page.getByRole('textbox', { name: 'Family code' });
   const otherFamily = button(page, 'Use another family code');
   await expect(field.or(otherFamily)).toBeVisible();
