@@ -1,6 +1,7 @@
 import { makeZip } from 'client-zip';
 import { HOUR } from '../../clock.ts';
 import type { Deps } from '../../deps.ts';
+import { ApiError } from '../../errors.ts';
 import { listChildren } from '../children/progress.ts';
 import { spend, type RateLimit } from '../limits/rate-limit.ts';
 import { listSubjects } from '../subjects/subjects.ts';
@@ -72,7 +73,13 @@ export async function exportFamily(deps: Deps, familyId: string) {
 
   async function* files() {
     yield* accountFiles;
-    yield* readStudyFiles(deps, familyId);
+    try {
+      yield* readStudyFiles(deps, familyId);
+    } catch (err) {
+      // The reply has begun, so no error handler sees this, and the HTTP server prints what is thrown.
+      deps.log.warn({ err }, 'export broke off');
+      throw new ApiError('unavailable', 'The export broke off.');
+    }
   }
   return makeZip(files());
 }

@@ -6,6 +6,7 @@ import type { Deps } from '../../deps.ts';
 import { photoTooHeavy } from '../../middleware/body-size.ts';
 import { childOnly, parentOrChild } from '../../middleware/signed-in.ts';
 import { valid } from '../../middleware/valid.ts';
+import { assertConsent } from '../family/consent.ts';
 import { cleanPhoto } from './clean-photo.ts';
 import { readPhoto, storePhoto } from './photos.ts';
 import { uploadLimits } from './upload-limits.ts';
@@ -15,6 +16,7 @@ const uploadSchema = z.object({ file: z.file(reason('required')).min(1, reason('
 export const mediaRoutes = (deps: Deps) =>
   new Hono()
     .post('/media', childOnly(deps), uploadLimits(deps), valid('form', uploadSchema), async (c) => {
+      await assertConsent(deps.db, c.var.familyId);
       const { file } = c.req.valid('form');
       if (file.size > PHOTO.maxBytes) throw photoTooHeavy();
       const jpeg = await cleanPhoto(new Uint8Array(await file.arrayBuffer()));
