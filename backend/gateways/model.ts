@@ -72,17 +72,17 @@ const unwrap = (content: string) =>
     .replace(/^(?!\s*[{`])[^]*?<\/think(?:ing)?>/, '')
     .replace(/^\s*<think[^]*/, '')
     .replace(/^[^{]*/, '')
-    .replace(/\}\s*```[^}]*$/, '}');
+    .replace(/\}[^}]*$/, '}');
 
 function readCompletion(body: unknown): ModelReply {
   const { choices, usage } = completionSchema.safeParse(body).data ?? {};
   if (!choices?.[0]) throw unavailable('no choices');
   const { finish_reason: reason, message } = choices[0];
   const tokens = usage && { input: usage.prompt_tokens, output: usage.completion_tokens };
-  if (reason?.startsWith('content_filter') || message?.refusal) {
-    return { text: '', ending: 'refused', tokens };
-  }
   const text = unwrap(message?.content ?? '');
+  if (reason?.startsWith('content_filter') || message?.refusal) {
+    return { text, ending: 'refused', tokens };
+  }
   return { text, ending: reason === 'length' ? 'cut_off' : 'complete', tokens };
 }
 

@@ -28,6 +28,22 @@ async function requireMayStart(tx: Sql, familyId: string, subjectId: string, now
   requireStanding(standing, now);
 }
 
+export async function insertSession(
+  tx: Sql,
+  id: string,
+  pupil: Pupil,
+  wish: NewSession,
+  now: Date
+) {
+  const { subjectId, lessonLanguage, region } = wish;
+  await tx.run(
+    `INSERT INTO sessions
+       (id, familyId, childId, subjectId, lessonLanguage, region, startedAt, lastActivityAt)
+     VALUES (?)`,
+    [[id, pupil.familyId, pupil.childId, subjectId, lessonLanguage, region, now, now]]
+  );
+}
+
 /** A child has one open session: a new one abandons the last, unless the start is refused. */
 export const startSession = (deps: Deps, pupil: Pupil, wish: NewSession) =>
   deps.db.transaction(async (tx) => {
@@ -44,12 +60,7 @@ export const startSession = (deps: Deps, pupil: Pupil, wish: NewSession) =>
     for (const session of open) await endSession(tx, session, 'abandoned', now);
 
     const id = randomUUID();
-    await tx.run(
-      `INSERT INTO sessions
-         (id, familyId, childId, subjectId, lessonLanguage, region, startedAt, lastActivityAt)
-       VALUES (?)`,
-      [[id, familyId, childId, wish.subjectId, wish.lessonLanguage, wish.region, now, now]]
-    );
+    await insertSession(tx, id, pupil, wish, now);
     await rememberLessonLanguage(tx, childId, wish.lessonLanguage);
     return toSession({ id, ...NO_PROGRESS }, attemptLimit);
   });

@@ -34,6 +34,17 @@ function computedKey(key: LessonKey): LessonKey | null {
   };
 }
 
+/** "How many buses? The answer is 4." A photo has no typed wording to fall back on. */
+function withoutAppendedAnswer(key: LessonKey): LessonKey {
+  const end = key.question.lastIndexOf('?') + 1;
+  const isAppended =
+    end > 0 &&
+    key.kind === 'number' &&
+    key.choices.length === 0 &&
+    leaksAnswer(key, key.question.slice(end));
+  return isAppended ? { ...key, question: key.question.slice(0, end) } : key;
+}
+
 /** The key to store, and the question as a child may read it. */
 export function fixQuestion(lesson: Lesson, message: ChildMessage, json: OpeningJson) {
   const earlier = unflagged(lesson.history).filter(({ role }) => role === 'child');
@@ -43,7 +54,9 @@ export function fixQuestion(lesson: Lesson, message: ChildMessage, json: Opening
     .join('\n')
     .trim();
   const restated = {
-    ...keyFromModel(json, toSchoolbook(json.question.replace(FIGURE_MARK, ''))),
+    ...withoutAppendedAnswer(
+      keyFromModel(json, toSchoolbook(json.question.replace(FIGURE_MARK, '')))
+    ),
     figureKey: FIGURE.test(json.question) ? message.imageKey : null,
   };
 

@@ -88,9 +88,9 @@ export function readModelJson<Json extends Pick<TurnJson, 'suggestedHintLevel'>>
   { text, ending }: ModelReply,
   { parser }: Format<Json>
 ): Json | Flagged {
-  if (ending === 'refused') return { flag: 'unsafe' };
   const flag = FLAG.exec(text)?.[1];
   if (flag) return { flag: flag as Flag };
+  if (ending === 'refused') return { flag: 'unsafe' };
 
   const isWhole = ending === 'complete' && text.length <= MAX_JSON_LENGTH;
   const json = isWhole && parser.safeParse(parseJson(text)).data;

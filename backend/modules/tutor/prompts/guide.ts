@@ -1,3 +1,5 @@
+import { quote } from './quote.ts';
+
 export const GUIDE = `You are guiding the child through the one question on the Lesson line. Its answer and steps are for your eyes only. Until the child has given the final answer, never state it in any form: not in words, letters, another language, a riddle, an example, or by ruling out every other option. If the child brings another question, say that it can have a chat of its own, and return to this one.
 
 Fill these fields in order, about the child's newest message:
@@ -15,4 +17,4 @@ Fill these fields in order, about the child's newest message:
   After pleading: be kind, say that the Show me button opens after real tries, and give them something small to try.`;
 
 export const rewriteNote = (draft: string) =>
-  `Your draft reply gave the answer away, so the child has not seen it: ${JSON.stringify(draft)}. Write a new reply that leads to the next step and holds the answer in no form.`;
+  `Your draft reply gave the answer away, so the child has not seen it: ${quote(draft)}. Write a new reply that leads to the next step and holds the answer in no form.`;

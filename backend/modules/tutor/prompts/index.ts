@@ -12,6 +12,7 @@ import {
 import { OPENING_FORMAT, TURN_FORMAT, type Format } from '../model-json.ts';
 import { GUIDE } from './guide.ts';
 import { OPENING } from './opening.ts';
+import { quote } from './quote.ts';
 import { REVEAL } from './reveal.ts';
 import { TEACHER } from './teacher.ts';
 
@@ -24,7 +25,7 @@ export const BRIEF_LABEL = 'Lesson: ';
 type PromptLine = Pick<ChatLine, 'role' | 'text' | 'imageKey'>;
 export type Prompt<Json> = { format: Format<Json>; system: string; chat: PromptLine[] };
 
-/** Goes to the model as one line of JSON, so that nothing a user typed can start a line. */
+/** What the model is told about the session, after the unchanging instructions. */
 export type Brief = Partial<Pick<LessonKey, 'question' | 'kind' | 'answer' | 'steps'>> & {
   subject: string;
   grade: number | null;
@@ -35,7 +36,7 @@ export type Brief = Partial<Pick<LessonKey, 'question' | 'kind' | 'answer' | 'st
 };
 
 const systemMessage = (task: string, mode: 'guide' | 'reveal', brief: Brief, note = '') =>
-  `${TEACHER}\n\n${task}\n\nMode: ${mode}\n${BRIEF_LABEL}${JSON.stringify(brief)}\n${note}`.trim();
+  `${TEACHER}\n\n${task}\n\nMode: ${mode}\n${BRIEF_LABEL}${quote(brief)}\n${note}`.trim();
 
 const settingOf = ({ subject, grade, lessonLanguage }: Lesson): Brief => ({
   subject,

@@ -1,3 +1,5 @@
+import { quote } from './quote.ts';
+
 export const FIGURE_MARK = '[figure]';
 
 export const OPENING = `The child is bringing a new question. Solve it privately first; the child reads only reply. Fill these fields in order:
@@ -17,4 +19,4 @@ export const OPENING = `The child is bringing a new question. Solve it privately
 - reply: one guiding question that gets the child started. Never state, spell, confirm or rule out the final answer. If the question came from a photo or was picked from several, first say what you read. If the child already offers an answer, ask how they got there. For "open", propose the small goal.`;
 
 export const calculationNote = (calculation: string, answer: string) =>
-  `You solved this once already, and your calculation ${JSON.stringify(calculation)} does not come to your answer ${JSON.stringify(answer)}. Solve it again with care. Keep the answer only if the question itself explains the difference, as rounding up to whole things does.`;
+  `You solved this once already, and your calculation ${quote(calculation)} does not come to your answer ${quote(answer)}. Solve it again with care. Keep the answer only if the question itself explains the difference, as rounding up to whole things does.`;

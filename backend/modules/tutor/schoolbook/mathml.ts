@@ -24,9 +24,12 @@ function script(text: string, forms: Map<string, string>, mark: string) {
   return letters.every(Boolean) ? letters.join('') : mark + grouped(text);
 }
 
-function fraction(above: string, below: string, followsNumber: boolean) {
+function fraction(above: string, below: string, { prev, next }: Node) {
+  const single = FRACTIONS.get(`${above}⁄${below}`);
+  if (single) return single;
   const slashed = `${grouped(above)}/${grouped(below)}`;
-  return FRACTIONS.get(`${above}⁄${below}`) ?? (followsNumber ? ` ${slashed}` : slashed);
+  if (next && /^[\p{L}(]/u.test(DomUtils.textContent(next))) return `(${slashed})`;
+  return prev && /\d$/.test(DomUtils.textContent(prev)) ? ` ${slashed}` : slashed;
 }
 
 function write(node: Node): string {
@@ -37,7 +40,7 @@ function write(node: Node): string {
 
   switch (node.name) {
     case 'mfrac':
-      return fraction(first, second, /\d$/.test(node.prev ? DomUtils.textContent(node.prev) : ''));
+      return fraction(first, second, node);
     case 'msqrt':
       return `√${grouped(whole.trim())}`;
     case 'mroot':

@@ -4,7 +4,8 @@ import { mathmlToText } from './mathml.ts';
 const GROUP = String.raw`\{(?:[^{}]|\{(?:[^{}]|\{[^{}]*\})*\})*\}`;
 const DELIMITED = /\$\$([^]+?)\$\$|\\\[([^]+?)\\\]|\\\(([^]+?)\\\)/g;
 /** Prices don't pair up: in "$5 and $6" a digit follows the second sign, in "5$ et 6$" one leads. */
-const BETWEEN_DOLLARS = /(?<![\\\d])\$(\S(?:[^$\n]*?[^\s$\\])?| [^$\n]*[=\\^][^$\n]* )\$(?!\d)/g;
+const BETWEEN_DOLLARS =
+  /(?<![\\\d])\$(\S(?:[^$\n]*?[^\s$\\])?|(?<!\d \$) [^$\n]*[=\\^][^$\n]* )\$(?!\d)/g;
 const BARE_SCRIPT = new RegExp(
   String.raw`(?<=[\p{L}\p{N})])(?:[\^_]${GROUP}|\^\\circ|(\^-?|_)(\d+)(?![.,]?\d))`,
   'gu'
@@ -12,12 +13,15 @@ const BARE_SCRIPT = new RegExp(
 const BARE_COMMAND = new RegExp(String.raw`\d*\\[a-zA-Z]+(?:\[\w+\])?(?:${GROUP})*`, 'g');
 /** With one backslash, JSON reads \frac as a form feed and "rac", and \times as a tab and "imes". */
 const SWALLOWED_ESCAPE = /[\f\b](?=[a-z])|\t(?=imes|ext|heta|frac)|\r(?=ight)|\n(?=eq\b)/g;
+const ATOM_COUNT = /(?<=[a-z)])\d+/gi;
 
 function render(tex: string) {
   try {
-    const macros = { '\\ce': '\\mathrm{#1}' };
-    const source = tex.replace(/(?<!\\)%/g, '\\%');
-    return mathmlToText(temml.renderToString(source, { throwOnError: true, macros }));
+    const source = tex
+      .replace(/(?<!\\)%/g, '\\%')
+      .replace(/(?<!\\), /g, ',\\ ')
+      .replace(/\\ce(\{[^{}]*\})/g, (_, formula: string) => formula.replace(ATOM_COUNT, '_{$&}'));
+    return mathmlToText(temml.renderToString(source, { throwOnError: true }));
   } catch {
     return tex.replace(/\\[a-zA-Z]*|[{}]/g, ' ').trim();
   }

@@ -13,7 +13,7 @@ export const de: FixedTexts = {
   emergency: (number) => `Wenn du gerade in Gefahr bist, ruf die ${number} an.`,
   localEmergency: 'Wenn du gerade in Gefahr bist, wähle den örtlichen Notruf.',
   photoRead: (question) => `Ich lese: „${question}“`,
-  answer: (answer) => `Antwort: ${answer}`,
+  answerLabel: 'Antwort:',
   verdicts: {
     right: 'Ja, das stimmt! Du hast es herausgefunden. Gut gemacht!',
     wrong: 'Noch nicht ganz, aber bleib dran.',

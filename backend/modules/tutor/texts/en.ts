@@ -13,7 +13,7 @@ export const en: FixedTexts = {
   emergency: (number) => `If you are in danger right now, call ${number}.`,
   localEmergency: 'If you are in danger right now, call your local emergency number.',
   photoRead: (question) => `I read: “${question}”`,
-  answer: (answer) => `Answer: ${answer}`,
+  answerLabel: 'Answer:',
   verdicts: {
     right: 'Yes, that’s right! You worked it out. Well done!',
     wrong: 'Not quite yet, but keep going.',

@@ -12,7 +12,7 @@ export const es: FixedTexts = {
   emergency: (number) => `Si estás en peligro ahora mismo, llama al ${number}.`,
   localEmergency: 'Si estás en peligro ahora mismo, llama al número de emergencias de tu país.',
   photoRead: (question) => `Leo esto: «${question}»`,
-  answer: (answer) => `Respuesta: ${answer}`,
+  answerLabel: 'Respuesta:',
   verdicts: {
     right: '¡Sí, eso es! Lo has conseguido. ¡Muy bien!',
     wrong: 'Todavía no, pero sigue intentándolo.',

@@ -9,7 +9,7 @@ export type FixedTexts = {
   emergency: (number: string) => string;
   localEmergency: string;
   photoRead: (question: string) => string;
-  answer: (answer: string) => string;
+  answerLabel: string;
   verdicts: { right: string; wrong: string; repeated: string; guessing: string };
   /** Questions that help with any task. They hold no number, since it could be the answer. */
   nudges: [string, ...string[]];

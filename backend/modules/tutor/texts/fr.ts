@@ -14,7 +14,7 @@ export const fr: FixedTexts = {
   emergency: (number) => `Si tu es en danger maintenant, appelle le ${number}.`,
   localEmergency: 'Si tu es en danger maintenant, appelle le numéro d’urgence de ton pays.',
   photoRead: (question) => `Je lis : « ${question} »`,
-  answer: (answer) => `Réponse : ${answer}`,
+  answerLabel: 'Réponse :',
   verdicts: {
     right: 'Oui, c’est ça ! Tu as trouvé. Bravo !',
     wrong: 'Pas tout à fait, mais continue.',

@@ -11,7 +11,7 @@ export const it: FixedTexts = {
   emergency: (number) => `Se sei in pericolo adesso, chiama il ${number}.`,
   localEmergency: 'Se sei in pericolo adesso, chiama il numero di emergenza del tuo Paese.',
   photoRead: (question) => `Leggo: «${question}»`,
-  answer: (answer) => `Risposta: ${answer}`,
+  answerLabel: 'Risposta:',
   verdicts: {
     right: 'Sì, è giusto! Ce l’hai fatta. Ottimo lavoro!',
     wrong: 'Non ancora, ma non mollare.',

@@ -12,7 +12,7 @@ export const pl: FixedTexts = {
   emergency: (number) => `Jeśli teraz grozi ci niebezpieczeństwo, zadzwoń pod ${number}.`,
   localEmergency: 'Jeśli teraz grozi ci niebezpieczeństwo, zadzwoń pod lokalny numer alarmowy.',
   photoRead: (question) => `Widzę takie zadanie: „${question}”`,
-  answer: (answer) => `Odpowiedź: ${answer}`,
+  answerLabel: 'Odpowiedź:',
   verdicts: {
     right: 'Tak, zgadza się! Udało ci się. Świetna robota!',
     wrong: 'Jeszcze nie, ale próbuj dalej.',

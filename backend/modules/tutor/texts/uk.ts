@@ -15,7 +15,7 @@ export const uk: FixedTexts = {
   localEmergency:
     'Якщо небезпека загрожує тобі просто зараз, телефонуй до місцевої екстреної служби.',
   photoRead: (question) => `Бачу таке завдання: «${question}»`,
-  answer: (answer) => `Відповідь: ${answer}`,
+  answerLabel: 'Відповідь:',
   verdicts: {
     right: 'Так, правильно! Тобі вдалося. Чудова робота!',
     wrong: 'Поки що не так, але не зупиняйся.',

@@ -19,11 +19,12 @@ import {
 } from './request.ts';
 
 /** A turn that may go on. It holds the session's lease until it commits or fails. */
-export type Admitted = { lesson: Lesson; leaseHolder: string };
+export type Admitted = { lesson: Lesson; subjectId: string; leaseHolder: string };
 
 type LessonRow = SessionRow &
   Standing &
   Pick<Lesson, 'subject' | 'grade' | 'lessonLanguage' | 'region' | 'attemptLimit'> & {
+    subjectId: string;
     answerKey: string | null;
   };
 
@@ -51,7 +52,7 @@ export async function releaseLease(sql: Sql, sessionId: string, leaseHolder: str
 async function readLessonRow(tx: Sql, { sessionId, childId }: TurnRequest) {
   const row = await tx.one<LessonRow>(
     `SELECT ${SESSION_COLUMNS}, s.lessonLanguage, s.region, c.grade, c.attemptLimit,
-       j.name AS subject, k.content AS answerKey, ${STANDING_COLUMNS}
+       s.subjectId, j.name AS subject, k.content AS answerKey, ${STANDING_COLUMNS}
      FROM sessions s
      JOIN children c ON c.id = s.childId
      JOIN families f ON f.id = s.familyId
@@ -99,5 +100,5 @@ export const admit = (deps: Deps, request: TurnRequest) =>
     if (request.message && history.length >= MAX_SESSION_MESSAGES) throw sessionTooLong();
     await spendMessage(deps, request, tx);
     await spend(deps, MODEL_CALLS, request.familyId, tx);
-    return { lesson: toLesson(row, history), leaseHolder };
+    return { lesson: toLesson(row, history), subjectId: row.subjectId, leaseHolder };
   });

@@ -13,7 +13,9 @@ import {
 } from '../../sessions/messages.ts';
 import { lockChild } from '../../sessions/pupil.ts';
 import { lockSession, toSession, type SessionRow } from '../../sessions/session-row.ts';
-import { childLine, tutorLine, type Lesson, type LessonKey, type PlayedTurn } from '../lesson.ts';
+import { insertSession } from '../../sessions/start-session.ts';
+import { childLine, tutorLine, type LessonKey, type PlayedTurn } from '../lesson.ts';
+import type { Admitted } from './admit.ts';
 import {
   findStoredTurn,
   requireOpen,
@@ -21,6 +23,8 @@ import {
   turnInProgress,
   type TurnRequest,
 } from './request.ts';
+
+type Pending = Admitted & { request: TurnRequest; turn: PlayedTurn; now: Date };
 
 function messagesOf({ message }: TurnRequest, turn: PlayedTurn, createdAt: Date): StoredMessage[] {
   const { hintLevel, suggestedHintLevel, solution } = turn;
@@ -65,39 +69,71 @@ async function storeProgress(tx: Sql, session: SessionRow, isFlagged: boolean, n
   );
 }
 
-async function alertParent(tx: Sql, { id, familyId }: SessionRow, now: Date) {
-  await tx.run('UPDATE sessions SET alertRaisedAt = ? WHERE id = ?', [now, id]);
-  await enqueue(tx, familyId, { kind: 'safety', sessionId: id }, now);
+async function store(
+  tx: Sql,
+  { request, turn, now }: Pending,
+  session: SessionRow,
+  position: number
+) {
+  const imageKey = request.message?.imageKey;
+  const messages = messagesOf(request, turn, now);
+  if (turn.opened) await storeKey(tx, session, turn.opened.key, now);
+  if (imageKey) await markPhotoSent(tx, session.childId, imageKey);
+  await appendMessages(tx, session.id, position, messages);
+  await storeProgress(tx, session, turn.safety !== 'ok', now);
+  return messages;
+}
+
+async function commitTurn(tx: Sql, pending: Pending) {
+  const { request, lesson, turn, now } = pending;
+  const { familyId, childId, sessionId } = request;
+  if (turn.opened) await lockPlan(tx, familyId);
+  const { attemptLimit } = await lockChild(tx, childId);
+  const before = await lockSession(tx, childId, sessionId);
+  const current = toSession(before, attemptLimit);
+
+  const count = await countMessages(tx, sessionId);
+  const wasOvertaken = count !== lesson.history.length;
+  const stored =
+    wasOvertaken && findStoredTurn(request, current, await readMessages(tx, sessionId));
+  if (stored) return stored;
+  requireOpen(request, current);
+  if (wasOvertaken) throw turnInProgress();
+
+  const session = { ...before, ...turn.progress, question: titleOf(before, request, turn) };
+  const messages = await store(tx, pending, session, count);
+  if (session.outcome) await endSession(tx, session, session.outcome, now);
+  return toTurn(toSession(session, attemptLimit), messages);
+}
+
+/** A child in danger may write and leave at once. The parent is told even if the session is gone. */
+async function commitAlert(tx: Sql, pending: Pending) {
+  const { request, lesson, subjectId, turn, now } = pending;
+  const { familyId, childId, sessionId } = request;
+  const { attemptLimit } = await lockChild(tx, childId);
+  const hasVanished = !(await tx.one('SELECT 1 FROM sessions WHERE id = ?', [sessionId]));
+  if (hasVanished) await insertSession(tx, sessionId, request, { ...lesson, subjectId }, now);
+  const before = await lockSession(tx, childId, sessionId);
+  const earlier = await readMessages(tx, sessionId);
+  const stored = findStoredTurn(request, toSession(before, attemptLimit), earlier);
+  if (stored) return stored;
+
+  const outcome = hasVanished ? 'abandoned' : before.outcome;
+  const session = { ...before, outcome, question: titleOf(before, request, turn) };
+  const messages = await store(tx, pending, session, earlier.length);
+  if (hasVanished) await endSession(tx, session, 'abandoned', now);
+  await tx.run('UPDATE sessions SET alertRaisedAt = ? WHERE id = ?', [now, sessionId]);
+  await enqueue(tx, familyId, { kind: 'safety', sessionId }, now);
+  return toTurn(toSession(session, attemptLimit), messages);
 }
 
 /** Stores all of a turn or none of it. The session may have moved on while the model thought. */
-export const commit = (deps: Deps, request: TurnRequest, lesson: Lesson, turn: PlayedTurn) =>
-  deps.db.transaction(async (tx) => {
-    const { familyId, childId, sessionId, message } = request;
-    const now = deps.clock.now();
-    if (turn.opened) await lockPlan(tx, familyId);
-    const { attemptLimit } = await lockChild(tx, childId);
-    const before = await lockSession(tx, childId, sessionId);
-    const current = toSession(before, attemptLimit);
-
-    const count = await countMessages(tx, sessionId);
-    const wasOvertaken = count !== lesson.history.length;
-    const stored =
-      wasOvertaken && findStoredTurn(request, current, await readMessages(tx, sessionId));
-    if (stored) return stored;
-    // A child in danger is answered, and the parent told, even if the session has just ended.
-    const isUrgent = turn.safety === 'self_harm';
-    if (!isUrgent) requireOpen(request, current);
-    if (!isUrgent && wasOvertaken) throw turnInProgress();
-
-    const question = titleOf(before, request, turn);
-    const session = { ...before, ...(!isUrgent && turn.progress), question };
-    const messages = messagesOf(request, turn, now);
-    if (turn.opened) await storeKey(tx, session, turn.opened.key, now);
-    if (message?.imageKey) await markPhotoSent(tx, childId, message.imageKey);
-    await appendMessages(tx, sessionId, count, messages);
-    await storeProgress(tx, session, turn.safety !== 'ok', now);
-    if (isUrgent) await alertParent(tx, session, now);
-    if (turn.progress.outcome) await endSession(tx, session, turn.progress.outcome, now);
-    return toTurn(toSession(session, attemptLimit), messages);
-  });
+export function commit(
+  { db, clock }: Deps,
+  request: TurnRequest,
+  admitted: Admitted,
+  turn: PlayedTurn
+) {
+  const write = turn.safety === 'self_harm' ? commitAlert : commitTurn;
+  return db.transaction((tx) => write(tx, { ...admitted, request, turn, now: clock.now() }));
+}

@@ -32,7 +32,7 @@ async function takeTurn(deps: Deps, request: TurnRequest) {
   if ('stored' in admitted) return admitted.stored;
   const { lesson, leaseHolder } = admitted;
   try {
-    return await commit(deps, request, lesson, await play(deps, request, lesson));
+    return await commit(deps, request, admitted, await play(deps, request, lesson));
   } catch (error) {
     // If the database is what failed, the lease runs out by itself.
     await releaseLease(deps.db, request.sessionId, leaseHolder).catch(() => undefined);

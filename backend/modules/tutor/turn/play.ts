@@ -1,4 +1,4 @@
-import { calculationAgrees, isBareValue } from '../../answers/index.ts';
+import { calculationAgrees } from '../../answers/index.ts';
 import { fixQuestion } from '../answer-key.ts';
 import { chatLanguage, languageOf } from '../language.ts';
 import {
@@ -19,7 +19,7 @@ import { safetyReply, TEXTS } from '../texts/index.ts';
 import { ifAnswered, type Ask } from './ask.ts';
 import { check } from './check.ts';
 import { guard, safeReply } from './guard.ts';
-import { settle } from './settle.ts';
+import { asksForHelp, settle } from './settle.ts';
 
 function flaggedTurn(lesson: Lesson, message: ChildMessage, { flag }: Flagged): PlayedTurn {
   const language = languageOf(message.text, chatLanguage(lesson));
@@ -75,9 +75,9 @@ async function playGuidance(
   const model = await ask(guidePrompt(lesson, message, checked.verdict));
   if ('flag' in model) return flaggedTurn(lesson, message, model);
 
-  const { judged, claim, overruled } = await settle(ask, lesson, { message, checked, model });
-  const offersValue = claim !== null || checked.isGuessing || isBareValue(lesson.key, message.text);
-  const wantsHelp = judged === 'not_attempt' && !offersValue && model.suggestedHintLevel > 0;
+  const evidence = { message, checked, model };
+  const { judged, claim, overruled } = await settle(ask, lesson, evidence);
+  const wantsHelp = judged === 'not_attempt' && !claim && asksForHelp(lesson.key, evidence);
   const move = wantsHelp ? 'asked_for_help' : judged;
   const progress = advance(lesson.progress, move, lesson.attemptLimit);
 

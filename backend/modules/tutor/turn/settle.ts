@@ -1,7 +1,7 @@
 import type { Judged } from '../../../../schemas/sessions.ts';
-import { checkAnswer, isBareValue, sameAnswer } from '../../answers/index.ts';
+import { checkAnswer, isBareValue, readTask, sameAnswer } from '../../answers/index.ts';
 import { keyFromModel } from '../answer-key.ts';
-import { wrongClaims, type ChildMessage, type KeyedLesson } from '../lesson.ts';
+import { wrongClaims, type ChildMessage, type KeyedLesson, type LessonKey } from '../lesson.ts';
 import type { TurnJson } from '../model-json.ts';
 import { blindPrompt } from '../prompts/index.ts';
 import { sameWording } from '../wording.ts';
@@ -24,6 +24,13 @@ async function isWrongOnSecondLook(ask: Ask, lesson: KeyedLesson, claim: string)
   return checkAnswer(keyFromModel(second, lesson.key.question), claim) === 'wrong';
 }
 
+/** A value that answers the tutor's smaller question, or working that is still to be finished. */
+function isOnlyAStep(key: LessonKey, text: string, claim: string | null) {
+  if (checkAnswer(key, text) === 'right') return false;
+  const isWorking = key.computed && readTask(text, key.language) !== null;
+  return isWorking || (claim === null && isBareValue(key, text));
+}
+
 async function weigh(ask: Ask, lesson: KeyedLesson, evidence: Evidence): Promise<Settled> {
   const { key } = lesson;
   const { message, checked, model } = evidence;
@@ -33,9 +40,8 @@ async function weigh(ask: Ask, lesson: KeyedLesson, evidence: Evidence): Promise
   if (model.judged !== 'correct') {
     return verdict === 'right' ? { judged: 'correct', claim, overruled: 'right' } : agreed;
   }
-  if (claim === null) {
-    const isStep = isBareValue(key, message.text) && checkAnswer(key, message.text) !== 'right';
-    return isStep ? { judged: 'not_attempt', claim } : agreed;
+  if (verdict === 'unknown' && isOnlyAStep(key, message.text, claim)) {
+    return { judged: 'not_attempt', claim: null };
   }
   const isWrong =
     verdict === 'wrong' && (key.computed || (await isWrongOnSecondLook(ask, lesson, claim)));
@@ -64,3 +70,10 @@ export async function settle(ask: Ask, lesson: KeyedLesson, evidence: Evidence):
     ? { judged: 'not_attempt', claim, overruled: 'repeated' }
     : { ...settled, claim };
 }
+
+/** The model's suggestion is the sign, but a value or a line of working is no call for help. */
+export const asksForHelp = (key: LessonKey, { message, checked, model }: Evidence) =>
+  model.suggestedHintLevel > 0 &&
+  !checked.isGuessing &&
+  !isBareValue(key, message.text) &&
+  readTask(message.text, key.language) === null;
