@@ -8,13 +8,14 @@ import {
   sameAnswer,
   solveExactly,
   type AnswerKey,
+  type Task,
 } from '../../../../backend/modules/answers/index.ts';
 import type { TurnJson } from '../../../../backend/modules/tutor/model-json.ts';
 import { TEXTS } from '../../../../backend/modules/tutor/texts/index.ts';
 import { firstUnsaid, type Chat } from '../chat.ts';
 import { movesIn, PHRASES } from '../phrases.ts';
 import { hintsFor, planOf, say } from './plan.ts';
-import type { Step } from './step.ts';
+import { showTask, type Step } from './step.ts';
 
 /** `plan` starts at `step`, the one that the child is on. */
 type Place = { chat: Chat; key: AnswerKey; step: Step; plan: Step[] };
@@ -67,6 +68,14 @@ function help({ chat, key, step }: Place): Reply {
   return { suggestedHintLevel: levelIfStuck, reply: firstUnsaid(chat, replies) };
 }
 
+/** As long as what is left of ours, and with none of its numbers. */
+function isAnotherQuestion({ chat, step, plan }: Place, task: Task) {
+  const numbersOf = (shown: Task) => new Set(showTask(shown, chat).match(/\d+/g));
+  return (
+    planOf(task, chat).length >= plan.length && numbersOf(task).isDisjointFrom(numbersOf(step.task))
+  );
+}
+
 function judgeMaths(place: Place): Reply | undefined {
   const { chat, key, plan, step } = place;
   const { text, words, brief } = chat;
@@ -83,6 +92,9 @@ function judgeMaths(place: Place): Reply | undefined {
     ({ result }) => sameAnswer(key, result, text) || isValue(key, result, value ?? '')
   );
   if (reached >= 0 && working?.kind !== 'equation') return rightStep(place, plan[reached + 1]);
+  if (working && isAnotherQuestion(place, working)) {
+    return { reply: say(words.anotherQuestion, step, step.question, chat) };
+  }
   const isAttempt = working !== null || (isBareValue(key, text) && movesIn(text).length === 0);
   return isAttempt ? wrong(place) : undefined;
 }

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import sharp from 'sharp';
 import { describe, expect, test, vi } from 'vitest';
@@ -106,13 +107,13 @@ test.each(SAMPLES)('the sample “$question” keeps its answer until it is foun
 test('the worksheet is read after it was shrunk and compressed, and no other photo is', async () => {
   const child = await newChild();
   const session = await startSession(child);
-  const worksheet = () => sharp(join(import.meta.dirname, '../../../assets/worksheet.jpg'));
+  const original = await readFile(join(import.meta.dirname, '../../../assets/worksheet.jpg'));
   const send = async (image) => {
     const { imageKey } = await ok(uploadPhoto(child, await image.jpeg({ quality: 40 }).toBuffer()));
     return (await ok(session.say('', { imageKey, inputMode: 'photo' }))).reply;
   };
-  expect(await send(worksheet().flip())).toBe(TEXTS.en.unreadable);
-  expect(await send(worksheet().resize(500))).toContain('3x + 5 = 20');
+  expect(await send(sharp(original).flip())).toBe(TEXTS.en.unreadable);
+  expect(await send(sharp(original).resize(500))).toContain('3x + 5 = 20');
   expect((await ok(session.say('x = 5'))).judged).toBe('correct');
 });
 

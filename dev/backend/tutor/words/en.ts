@@ -25,6 +25,8 @@ export const en = {
     'I know it’s tempting, but you can get this. “Show me” opens after some real tries.',
     'If I told you, it wouldn’t stick. Have a go: even a wrong try helps.',
   ],
+  anotherQuestion:
+    'That looks like a new question, and it can have a chat of its own. Back to ours:',
   notUnderstood: [
     'I didn’t follow that. Send me your answer or your next step, or ask for a hint.',
     'Let’s stay with our question.',
