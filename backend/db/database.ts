@@ -1,4 +1,4 @@
-import { createPool, type Pool, type QueryError, type ResultSetHeader } from 'mysql2/promise';
+import { createPool, type QueryError, type ResultSetHeader } from 'mysql2/promise';
 import { ApiError } from '../errors.ts';
 import { connectionOptions } from './connection.ts';
 import { migrate } from './migrate.ts';
@@ -45,9 +45,20 @@ function rethrow(error: unknown): never {
   throw error;
 }
 
-function sqlOn(client: Pick<Pool, 'query'>): Sql {
-  const query = async (sql: string, values?: Value[]): Promise<unknown> =>
-    (await client.query(sql, values).catch(rethrow))[0];
+/** MySQL has rolled the loser of a deadlock back whole, so it can simply go again. */
+async function retryDeadlocks<Result>(attempt: () => Promise<Result>) {
+  for (let tries = 1; ; tries += 1) {
+    try {
+      return await attempt();
+    } catch (error) {
+      if (codeOf(error) !== 'ER_LOCK_DEADLOCK' || tries === DEADLOCK_TRIES) throw error;
+    }
+  }
+}
+
+function sqlOn(send: (sql: string, values?: Value[]) => Promise<unknown[]>): Sql {
+  const query = async (sql: string, values?: Value[]) =>
+    (await send(sql, values).catch(rethrow))[0];
   const all = <Row>(sql: string, values?: Value[]) => query(sql, values) as Promise<Row[]>;
   return {
     all,
@@ -77,7 +88,7 @@ export async function openDatabase(url: string): Promise<Database> {
 
   async function tryTransaction<Result>(work: (tx: Sql) => Promise<Result>) {
     const connection = await pool.getConnection().catch(throwOutage);
-    const tx = sqlOn(connection);
+    const tx = sqlOn((sql, values) => connection.query(sql, values));
     try {
       await tx.run('BEGIN');
       const result = await work(tx);
@@ -92,16 +103,8 @@ export async function openDatabase(url: string): Promise<Database> {
   }
 
   return {
-    ...sqlOn(pool),
-    async transaction(work) {
-      for (let tries = 1; ; tries += 1) {
-        try {
-          return await tryTransaction(work);
-        } catch (error) {
-          if (codeOf(error) !== 'ER_LOCK_DEADLOCK' || tries === DEADLOCK_TRIES) throw error;
-        }
-      }
-    },
+    ...sqlOn((sql, values) => retryDeadlocks(() => pool.query(sql, values))),
+    transaction: (work) => retryDeadlocks(() => tryTransaction(work)),
     close: () => pool.end(),
   };
 }

@@ -10,7 +10,7 @@ export const requestLog = (log: Log) =>
     const line = {
       requestId: c.get('requestId'),
       method: c.req.method,
-      route: routePath(c),
+      route: routePath(c, -1),
       status: c.res.status,
       ms: Math.round(performance.now() - started),
     };
