@@ -21,6 +21,7 @@ export async function startTestBackend({ environment = {}, deps = {} } = {}) {
 
   return {
     ...backend,
+    environment: scratch.environment,
     db: backend.deps.db,
     logLines,
     visitor: createClient(backend.url),
