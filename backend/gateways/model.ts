@@ -27,7 +27,7 @@ const jsonObjectSetting = z.string().transform((text, context) => {
     return z.record(z.string(), z.unknown()).parse(JSON.parse(text));
   } catch {
     context.addIssue('a JSON object, like {"store":false}');
-    return z.NEVER;
+    return {};
   }
 });
 

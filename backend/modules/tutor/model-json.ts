@@ -9,6 +9,9 @@ import type { ModelReply } from '../../gateways/model.ts';
 /** Far beyond any honest answer, and small enough for a TEXT column in any alphabet. */
 const MAX_JSON_LENGTH = 20_000;
 
+/** The bounds stop a small model from listing for ever. A reply that ignores them is still read. */
+const texts = (maxItems: number, minItems = 0) => z.array(z.string()).meta({ minItems, maxItems });
+
 // Fields are generated in this order, so the model solves and judges before it speaks.
 const spokenFields = { judged: judgedSchema, suggestedHintLevel: z.int(), reply: z.string() };
 
@@ -17,13 +20,13 @@ const openingSchema = z.object({
   status: z.enum(['ready', 'choose', 'unreadable', 'off_topic']),
   question: z.string(),
   language: lessonLanguageSchema,
-  steps: z.array(z.string()),
+  steps: texts(8),
   calculation: z.string().nullable().default(null),
   kind: z.enum(['number', 'expression', 'choice', 'words', 'open']),
   answer: z.string(),
-  answerForms: z.array(z.string()).default([]),
-  choices: z.array(z.string()).default([]),
-  hints: z.array(z.string()).meta({ minItems: MAX_HINT_LEVEL, maxItems: MAX_HINT_LEVEL }),
+  answerForms: texts(6).default([]),
+  choices: texts(10).default([]),
+  hints: texts(MAX_HINT_LEVEL, MAX_HINT_LEVEL),
   ...spokenFields,
 });
 export type OpeningJson = z.infer<typeof openingSchema>;

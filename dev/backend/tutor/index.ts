@@ -50,6 +50,7 @@ async function open(chat: Chat): Promise<Partial<OpeningJson>> {
   const picked = exercisesIn(chat.earlierTexts.at(-1) ?? '').get(label) ?? '';
   const typed = openMaths(chat, text) ?? openSample(chat) ?? openMaths(chat, picked);
   if (typed) return typed;
+  if (!jpeg && PHRASES.smallTalk.test(text)) return { status: 'off_topic' };
   // Any status but "ready" would get the server's fixed reply in place of this explanation.
   if (!jpeg) return { question: text, reply: words.needsModel };
 

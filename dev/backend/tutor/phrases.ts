@@ -1,6 +1,8 @@
 import type { Safety } from '../../../schemas/sessions.ts';
 
 export const PHRASES = {
+  smallTalk: /^[\p{L}'’]*([\s,]+[\p{L}'’]+)?[.!?]*$/u,
+  leadingToResult: /^.* (get|got|gives|leaves|виходить|вийшло|вийде|маємо) /i,
   slow: /answer slowly|відповідай повільно/i,
   hang: /think forever|думай вічно/i,
   fail: /please crash|зламайся/i,

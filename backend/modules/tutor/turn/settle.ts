@@ -43,8 +43,8 @@ async function weigh(ask: Ask, lesson: KeyedLesson, evidence: Evidence): Promise
   if (verdict === 'unknown' && isOnlyAStep(key, message.text, claim)) {
     return { judged: 'not_attempt', claim: null };
   }
-  const isWrong =
-    verdict === 'wrong' && (key.computed || (await isWrongOnSecondLook(ask, lesson, claim)));
+  if (claim === null || verdict !== 'wrong') return agreed;
+  const isWrong = key.computed || (await isWrongOnSecondLook(ask, lesson, claim));
   return isWrong ? { judged: 'incorrect', claim, overruled: 'wrong' } : agreed;
 }
 

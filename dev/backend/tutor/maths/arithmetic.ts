@@ -128,7 +128,7 @@ export function arithmeticStep(whole: Expression, voice: Voice): Step | null {
   const topic = isOperation(part, '+', '-') && hasFraction(part) ? 'fractions' : sign;
   const number = asNumber(value, hasFraction(whole) ? 'fraction' : undefined);
   const rest = replace(whole, part, number);
-  const pieces = inPieces(part);
+  const pieces = part === whole ? inPieces(part) : undefined;
   const [shown, result] = [formatExpression(part, language), formatExpression(number, language)];
   const question = sign === 'percent' ? words.asDecimal(shown) : words.whatIs(shown);
   const isBasic = part.type === 'operation' && part.operator !== '^' && part.operator;
@@ -142,7 +142,7 @@ export function arithmeticStep(whole: Expression, voice: Voice): Step | null {
     instruction: `${words.methods[topic]} ${question}`,
     explanation: `${words.doing[topic]}: ${shown} = ${result}.`,
     moves: isBasic ? { right: isBasic, wrong: MIXED_UP_WITH[isBasic] } : undefined,
-    inPieces: pieces && sum(replace(whole, part, pieces)),
+    inPieces: pieces && sum(pieces),
     slips: slipsOf(whole, part, value, voice),
     examples: part === whole || sign === 'percent' ? EXAMPLES[topic] : ['7 + 6 * 9', '50 - 4 * 8'],
   };

@@ -4,6 +4,7 @@ import {
   isBareValue,
   isGuessList,
   keyFrom,
+  leaksAnswer,
   readTask,
   sameAnswer,
   solveExactly,
@@ -37,8 +38,12 @@ function wrong({ chat, key, step, plan }: Place, remark?: string): Reply {
     .find(({ value }) => value && isValue(key, formatNumber(value, key.language), text));
   const isFinal = step.task.kind === 'equation' && chat.brief.checker === 'wrong';
   const verdict = remark ?? slip?.remark ?? (isFinal ? words.sidesDiffer : words.notQuite);
-  const hint = hintsFor(step, key, chat)[levelIfWrong - 1] ?? '';
-  return { judged: 'incorrect', suggestedHintLevel: levelIfWrong, reply: `${verdict} ${hint}` };
+  const hints = hintsFor(step, key, chat).slice(0, levelIfWrong).toReversed();
+  const reply = firstUnsaid(
+    chat,
+    hints.map((hint) => `${verdict} ${hint}`)
+  );
+  return { judged: 'incorrect', suggestedHintLevel: levelIfWrong, reply };
 }
 
 function rightStep({ chat, step }: Place, next: Step | undefined): Reply {
@@ -85,7 +90,9 @@ function judgeMaths(place: Place): Reply | undefined {
 
   const working = readTask(text, key.language);
   if (working && comesToAnswer(key, text)) {
-    return rightStep(place, working.kind === step.task.kind ? planOf(working, chat)[0] : undefined);
+    const [next] = working.kind === step.task.kind ? planOf(working, chat) : [];
+    // To repeat "x = 28 ÷ 4" would all but state the answer.
+    return rightStep(place, leaksAnswer(key, showTask(working, chat)) ? undefined : next);
   }
   const value = working?.kind === 'arithmetic' ? solveExactly(text, key.language)?.answer : text;
   const reached = plan.findIndex(
@@ -130,5 +137,6 @@ export function guideMaths(chat: Chat): Reply | undefined {
   const plan = planOf(readTask(working ?? question, language), chat);
   const place = { chat, key, plan, step: plan[0] ?? first };
   if (isGuessList(key, text)) return { reply: TEXTS[language].verdicts.guessing };
-  return judgeMaths(place) ?? judgeWords(place);
+  const maths = { ...chat, text: text.replace(PHRASES.leadingToResult, '') };
+  return judgeMaths({ ...place, chat: maths }) ?? judgeWords(place);
 }

@@ -5,6 +5,14 @@ import { explain, hintsFor, planOf, say } from './plan.ts';
 
 const OWN_ANSWER =
   /[\s,.;]+(?:i think|i got|is it|my answer|думаю|я думаю|у мене вийшло|це буде) .+$/i;
+const WORDS_AROUND = /^[^\d=]*\p{L}{2}[\s,.:!?]+|[\s,.;]+\p{L}{2}[^\d=]*$/gu;
+
+/** The text itself, a lone fraction as a division, or an equation without the chatter around it. */
+const readingsOf = (text: string) => [
+  text,
+  text.replace('/', ' ÷ '),
+  ...(text.includes('=') ? [text.replace(WORDS_AROUND, '')] : []),
+];
 
 export function openMaths(
   voice: Voice,
@@ -12,7 +20,8 @@ export function openMaths(
   greeting = voice.words.greeting
 ): Partial<OpeningJson> | undefined {
   const { language, words } = voice;
-  const question = text.replace(OWN_ANSWER, '');
+  const asked = text.replace(OWN_ANSWER, '');
+  const question = readingsOf(asked).find((reading) => readTask(reading, language)) ?? asked;
   const solved = solveExactly(question, language);
   const plan = solved ? planOf(readTask(question, language), voice) : [];
   const [first] = plan;
@@ -23,6 +32,6 @@ export function openMaths(
     ...key,
     steps: explain(plan, voice),
     hints: hintsFor(first, key, voice),
-    reply: say(greeting, first, question === text ? first.question : words.howDidYou, voice),
+    reply: say(greeting, first, asked === text ? first.question : words.howDidYou, voice),
   };
 }

@@ -27,6 +27,8 @@ const newChild = async () => (await createFamily(backend)).child;
 describe('maths', () => {
   test.each([
     ['2x+3=11, find x', 'take away 3', '8', 'divide by 2', '4'],
+    ['Hey tutor, I am stuck on 4x - 7 = 21 again', 'I add 7 and get 28', 'x = 28/4', 'I got 7'],
+    ['10/4', '2.5'],
     ['2x + 4 = 12', '2x = 8', 'x = 4'],
     ['5x - 2 = 3x + 8', '2x - 2 = 8', '10', 'x=5'],
     ['3(y - 2) = 2y + 1', '3y - 6', 'y - 6 = 1', '7'],
@@ -131,6 +133,7 @@ test.each([
 
 test('any other question is told that a model must be connected', async () => {
   const session = await startSession(await newChild());
+  expect((await ok(session.say('Hi there!'))).reply).toBe(TEXTS.en.off_topic);
   expect((await ok(session.say('Why is the sky blue?'))).reply).toBe(en.needsModel);
   expect((await session.say('please crash')).code).toBe('tutor_unavailable');
 });

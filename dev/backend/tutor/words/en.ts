@@ -58,8 +58,8 @@ export const en = {
     negate: 'A minus in front means “the opposite of”.',
   },
   methods: {
-    '+': 'Line up the places and add them from the right, carrying when you need to.',
-    '-': 'Line up the places and subtract from the right, borrowing when you need to.',
+    '+': 'Start from the larger number and count on, in easy jumps.',
+    '-': 'Count back from the starting number, in easy jumps.',
     '*': 'Split a factor into easy parts, multiply each, then add the results.',
     '/': 'Look for the number that, times the divisor, makes the starting number.',
     '^': 'Write the power out as a multiplication.',
