@@ -26,7 +26,8 @@ export function createFormats(locale: Locale, tag: string) {
   const t = i18n.getFixedT(locale, 'common');
   const formatter = (options: Intl.DateTimeFormatOptions) => {
     const format = new Intl.DateTimeFormat(tag, options);
-    return (moment: Moment) => format.format(toDate(moment));
+    // A date stays on one line.
+    return (moment: Moment) => format.format(toDate(moment)).replace(/\s/g, '\u00A0');
   };
   const dayAndMonth = formatter({ day: 'numeric', month: 'short' });
   const fullDate = formatter({ day: 'numeric', month: 'short', year: 'numeric' });

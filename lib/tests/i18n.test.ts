@@ -62,13 +62,13 @@ test('days are counted by the calendar, not in spans of 24 hours', () => {
   expect(relativeDay(new Date(2027, 0, 7, 0, 1))).toBe('today');
   expect(relativeDay(new Date(2027, 0, 6, 23, 55))).toBe('yesterday');
   expect(relativeDay('2027-01-01')).toBe('6 days ago');
-  expect(relativeDay('2026-12-31')).toBe('31 Dec 2026');
+  expect(relativeDay('2026-12-31')).toBe('31\u00A0Dec\u00A02026');
 });
 
 test('weeks and durations read naturally in Ukrainian', () => {
   jest.useFakeTimers({ now: new Date(2027, 0, 7) });
   const { week, duration } = createFormats('uk', 'uk-UA');
 
-  expect(week('2026-12-28')).toBe('28 груд. – 3 січ.');
+  expect(week('2026-12-28')).toBe('28\u00A0груд. – 3\u00A0січ.');
   expect([0, 59.6, 95].map(duration)).toEqual(['0\u00A0хв', '1\u00A0год', '1\u00A0год 35\u00A0хв']);
 });

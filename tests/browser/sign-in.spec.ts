@@ -145,7 +145,7 @@ test.describe('a child', () => {
     await expectAccessible(page);
 
     backend.clock.advance(10 * 60_000);
-    await button(page, 'Pick another name').click();
+    await button(page, 'Back to the names').click();
     await button(page, 'Mia').click();
     await typePin(page, child.pin);
     await expect(page.getByRole('timer')).toHaveText(/Try again in (5:00|4:\d\d)/);

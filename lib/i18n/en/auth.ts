@@ -93,6 +93,6 @@ export const auth = {
     lockedTitle: 'Your profile is locked',
     lockedMessage: 'That was too many wrong PINs. Wait, or ask a parent to set a new one.',
     lockedFor: 'Try again in {{time}}',
-    someoneElse: 'Pick another name',
+    backToNames: 'Back to the names',
   },
 } as const;

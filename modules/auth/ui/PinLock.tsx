@@ -36,7 +36,7 @@ export function PinLock({ secondsLeft }: Props) {
       <Button
         compact
         variant="plain"
-        label={t('pin.someoneElse')}
+        label={t('pin.backToNames')}
         onPress={() => goBack('/sign-in/child')}
       />
     </>
