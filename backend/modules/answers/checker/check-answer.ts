@@ -1,13 +1,11 @@
 import type { AnswerKey, Verdict } from '../key/answer-key.ts';
 import { expectationOf } from '../key/expectation.ts';
+import { MAX_CLAIM_LENGTH } from '../limits.ts';
 import { read } from '../notation/read.ts';
 import { wordingOf } from '../notation/words.ts';
 import { checkChoice } from './choices.ts';
 import { checkPhrase } from './phrases.ts';
 import { checkValues } from './values.ts';
-
-/** Anything longer is prose. */
-export const MAX_CLAIM_LENGTH = 500;
 
 /** Compares a claimed final answer with the key. It says `unknown` rather than guess. */
 export function checkAnswer(key: AnswerKey, claimText: string): Verdict {
@@ -17,7 +15,7 @@ export function checkAnswer(key: AnswerKey, claimText: string): Verdict {
 
   const claim = read(claimText, context);
   const wording = wordingOf(claim);
-  if (!wording) return 'unknown';
+  if (!wording || claim.isCutShort) return 'unknown';
   if (wording === wordingOf(question) && answer.results.length > 0 && wording !== wordingOf(answer))
     return 'wrong';
 

@@ -1,12 +1,13 @@
 import type { AnswerKey } from '../key/answer-key.ts';
 import { expectationOf, type Expectation } from '../key/expectation.ts';
-import { numbersIn, unknownsOf } from '../maths/expression.ts';
+import { MAX_ANSWER_PARTS, MAX_CLAIM_LENGTH } from '../limits.ts';
+import { numbersIn } from '../maths/expression.ts';
 import { formOf, shapeOf } from '../maths/shape.ts';
-import { read, readTokens, unknownsIn, type Reading } from '../notation/read.ts';
+import { read, readTokens, splitReading, unknownsIn, type Reading } from '../notation/read.ts';
 import { finalStatements, resultsOf, unknownNamedBy, type Result } from '../notation/statements.ts';
-import { isSign, type Token } from '../notation/token.ts';
+import { isSign } from '../notation/token.ts';
 import { contentOf, holdsWord, wordingOf, wordsBesideValues } from '../notation/words.ts';
-import { checkAnswer, MAX_CLAIM_LENGTH } from './check-answer.ts';
+import { checkAnswer } from './check-answer.ts';
 import { isOptionLetter, pickedOptions } from './choices.ts';
 import { compareValues } from './compare.ts';
 import { fitsTask } from './values.ts';
@@ -29,6 +30,16 @@ function holdsAsWritten({ amounts }: Reading, { expression }: Result): boolean {
   );
 }
 
+function soughtUnknowns({ question, answer }: Expectation): string[] {
+  const named = answer.results.flatMap(({ unknown }) => unknown ?? []);
+  const inQuestion = unknownsIn(question.amounts);
+  // In "x + 3 = 7, find 2x", to find x is only a step.
+  const asksForMore = question.statements.some(
+    ({ terms }) => terms.length === 1 && !terms.some(unknownNamedBy) && unknownsIn(terms).size > 0
+  );
+  return named.length > 0 || asksForMore || inQuestion.size !== 1 ? named : [...inQuestion];
+}
+
 /**
  * Whether a message is a final answer whatever the tutor last asked: it names the unknown or an
  * option, or it is the key's value and echoes neither the question nor the tutor.
@@ -45,14 +56,7 @@ export function isClaimByItself(key: AnswerKey, text: string, lastTutorMessage: 
   }
 
   const results = plainResults(message, expectation);
-  const named = answer.results.flatMap(({ unknown }) => unknown ?? []);
-  const inQuestion = unknownsIn(question.amounts);
-  // In "x + 3 = 7, find 2x", to find x is only a step.
-  const asksForMore = question.statements.some(
-    ({ terms: [only, ...others] }) =>
-      only && others.length === 0 && !unknownNamedBy(only) && unknownsOf(only.expression).length > 0
-  );
-  const sought = named.length > 0 || asksForMore || inQuestion.size !== 1 ? named : [...inQuestion];
+  const sought = soughtUnknowns(expectation);
   const namesSought = ({ unknown, expression }: Result) =>
     !!unknown && sought.includes(unknown) && formOf(expression) !== 'working';
   if (answer.results.length > 0 && results.some(namesSought)) return true;
@@ -71,12 +75,23 @@ export function childWrote(key: AnswerKey, claimText: string, messageText: strin
   const [claim, message] = [read(claimText, context), read(messageText, context)];
   const isQuote = ` ${wordingOf(message)} `.includes(` ${wordingOf(claim)} `);
   if (!wordingOf(claim)) return false;
-  if (claimText.length > MAX_CLAIM_LENGTH) return isQuote;
-  if (choice && sameAnswer(key, claimText, messageText)) return true;
+  if (claimText.length > MAX_CLAIM_LENGTH || finalResults(claim).length > MAX_ANSWER_PARTS)
+    return isQuote;
+  const [pick] = choice ? pickedOptions(claim, choice, question) : [];
+  if (pick) {
+    const hasLetter = message.tokens.some(
+      ({ raw }, index) =>
+        raw.toUpperCase() === pick.letter && isOptionLetter(message, index, [pick])
+    );
+    if (hasLetter || sameAnswer(key, claimText, messageText)) return true;
+    if (claim.tokens.length === 1 && isOptionLetter(claim, 0, [pick])) return false;
+  }
 
   const results = finalResults(claim).filter(({ number }) => number?.style !== 'everyday');
   if (results.length > 0) {
-    const written = [...message.amounts, ...finalResults(message)];
+    const written = [...message.amounts, ...finalResults(message)].filter(
+      ({ expression }) => formOf(expression) !== 'working' || isQuote
+    );
     return (
       results.every((result) =>
         written.some((amount) => compareValues(amount, result, question) === 'same')
@@ -98,13 +113,11 @@ export function isBareValue(key: AnswerKey, text: string): boolean {
   );
 }
 
-function splitList({ tokens, lexicon }: Reading): Reading[] {
-  const items: Token[][] = [[]];
-  for (const token of tokens) {
-    if (isSign(token, ',;/?\n') || lexicon.hasRole(token, 'or')) items.push([]);
-    else items.at(-1)?.push(token);
-  }
-  return items.filter((item) => item.length > 0).map((item) => readTokens(item, lexicon));
+function splitList(message: Reading): Reading[] {
+  return splitReading(
+    message,
+    (token) => isSign(token, ',;/?\n') || message.lexicon.hasRole(token, 'or')
+  );
 }
 
 /** "3 or 4 or 5", "A, B, C": more answers than the question has. */
@@ -122,7 +135,11 @@ export function isGuessList(key: AnswerKey, text: string): boolean {
       ? message.tokens.map((token) => readTokens([token], message.lexicon))
       : splitList(message);
     return (
-      new Set(items.flatMap((item) => pickedOptions(item, choice, question).slice(0, 1))).size > 1
+      new Set(
+        items
+          .slice(0, MAX_ANSWER_PARTS)
+          .flatMap((item) => pickedOptions(item, choice, question).slice(0, 1))
+      ).size > 1
     );
   }
   if (answer.results.length === 0) {
@@ -132,6 +149,7 @@ export function isGuessList(key: AnswerKey, text: string): boolean {
     return saysOr && lengths.length > 1 && lengths.every((length) => length <= MAX_GUESS_WORDS);
   }
   const results = plainResults(message, expectation);
+  if (results.length > MAX_ANSWER_PARTS) return true;
   const distinct = results.filter(
     (result, index) =>
       !results
@@ -156,7 +174,7 @@ export function sameAnswer(key: AnswerKey, firstText: string, secondText: string
   if (choice && pick) return pickedOptions(second, choice, question).includes(pick);
 
   const [these, those] = [plainResults(first, expectation), plainResults(second, expectation)];
-  if (these.length === 0 || those.length === 0) {
+  if ([these, those].some(({ length }) => length === 0 || length > MAX_ANSWER_PARTS)) {
     const [a, b] = [first, second].map((claim) => wordingOf({ tokens: contentOf(claim) }));
     return !!a && a === b;
   }

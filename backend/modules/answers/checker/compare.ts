@@ -15,6 +15,7 @@ import { hasFiniteDecimal } from '../maths/format.ts';
 import { unitAt, type Amount } from '../notation/amounts.ts';
 import { tokensOutside, type Reading } from '../notation/read.ts';
 import { isSign } from '../notation/token.ts';
+import { remember } from '../remember.ts';
 
 export type Likeness = 'same' | 'unsure' | 'different';
 export type Value = Pick<Amount, 'expression' | 'unit' | 'number'>;
@@ -40,17 +41,23 @@ function compareExpressions(a: Expression, b: Expression): Likeness {
   return isEqual === null || isRoundingOf(a, b) || isRoundingOf(b, a) ? 'unsure' : 'different';
 }
 
-/** The units in which the question may want an answer that measures what `given` does. */
-function askedUnits({ tokens, amounts, lexicon }: Reading, given: Unit): Unit[] {
+const unitsWithoutNumber = remember(({ tokens, amounts, lexicon }: Reading) => {
   const loose = tokensOutside(tokens, amounts);
-  const named = loose.map((token, index) => {
+  return loose.flatMap((token, index) => {
     if (isSign(token, '%')) return PERCENT;
-    const isRate = lexicon.hasRole(loose[index - 1], 'per');
-    return isRate ? null : unitAt(loose, index, lexicon)?.unit;
+    return lexicon.hasRole(loose[index - 1], 'per')
+      ? []
+      : (unitAt(loose, index, lexicon)?.unit ?? []);
   });
-  const fits = (unit: Unit | null | undefined): unit is Unit =>
-    !!unit && measureSameThing(unit, given);
-  return named.some(fits) ? named.filter(fits) : amounts.map(({ unit }) => unit).filter(fits);
+});
+
+/** The units in which the question may want an answer that measures what `given` does. */
+function askedUnits(question: Reading, given: Unit): Unit[] {
+  const fits = (unit: Unit) => measureSameThing(unit, given);
+  const named = unitsWithoutNumber(question).filter(fits);
+  const units =
+    named.length > 0 ? named : question.amounts.flatMap(({ unit }) => unit ?? []).filter(fits);
+  return [...new Set(units)];
 }
 
 function compareWithUnits(given: Value, wanted: Value, question: Reading): Likeness {

@@ -1,5 +1,6 @@
 import type { Verdict } from '../key/answer-key.ts';
-import type { Answer } from '../key/expectation.ts';
+import type { Answer } from '../key/answer.ts';
+import { MAX_ANSWER_PARTS } from '../limits.ts';
 import { numbersIn } from '../maths/expression.ts';
 import { unknownsIn, type Reading } from '../notation/read.ts';
 import {
@@ -105,7 +106,11 @@ function judgeSurplus(
 
 function judgeWorking(working: Statement, wanted: Result[], question: Reading): Verdict {
   if (isQuotedFrom(question, working)) return 'wrong';
-  const isUnsolved = unknownsIn(working.terms).size > 0 && unknownsIn(wanted).size === 0;
+  const namesWhatIsAsked = working.terms.some(
+    (term) => !term.number && isQuotedFrom(question, { ...working, terms: [term] })
+  );
+  const isUnsolved =
+    unknownsIn(working.terms).size > 0 && unknownsIn(wanted).size === 0 && !namesWhatIsAsked;
   if (wanted.length > 1 || isUnsolved) return 'unknown';
   const verdict = judgeParts(resultsOf(working), wanted, question);
   // "2·4 + 3 = 11" checks the answer 4. It does not claim 11.
@@ -115,7 +120,8 @@ function judgeWorking(working: Statement, wanted: Result[], question: Reading): 
 export function checkValues(claim: Reading, answer: Answer, question: Reading): Verdict {
   const negations = claim.statements.flatMap((statement) => negationOf(statement, claim));
   const words = wordsBesideValues(claim).filter((word) => !negations.includes(word));
-  if (!fitsTask(claim, words, answer, question)) return 'unknown';
+  if (claim.amounts.length > 2 * MAX_ANSWER_PARTS || !fitsTask(claim, words, answer, question))
+    return 'unknown';
 
   const wanted = answer.results;
   const affirmed = claim.statements.filter(

@@ -2,6 +2,7 @@ import { isOptionLetter } from '../checker/choices.ts';
 import { compareValues } from '../checker/compare.ts';
 import type { Choice, Option } from '../key/expectation.ts';
 import { optionsLettered } from '../key/options.ts';
+import { MAX_MENTIONS } from '../limits.ts';
 import type { Span } from '../notation/amounts.ts';
 import type { Reading } from '../notation/read.ts';
 import { isSign } from '../notation/token.ts';
@@ -17,6 +18,7 @@ function letterMentions(
   question: Reading
 ): Span[] {
   const { tokens, lexicon } = reply;
+  const inQuestion = new Set(question.tokens.slice(1).map(({ raw }) => raw));
   return tokens.flatMap((token, index) => {
     const next = tokens[index + 1];
     const isCounted = lexicon.hasRole(next, 'option', 'answer') || next?.text === 'one';
@@ -31,8 +33,7 @@ function letterMentions(
       (isCapital && !startsSentence && tokens[index - 1]?.kind !== 'number');
     const isLabel = lexicon.hasRole(tokens[index - 1], 'option') || isSign(tokens[index + 1], ')');
     // "Point B" may belong to the question itself.
-    const isOwnLetter =
-      isCapital && !question.tokens.some(({ raw }, at) => at > 0 && raw === token.raw);
+    const isOwnLetter = isCapital && !inQuestion.has(token.raw);
     return isLetter && (isLabel || isOwnLetter || isCalledResult(reply, span, question))
       ? span
       : [];
@@ -86,6 +87,8 @@ export function leaksChoice(
     letters: letterMentions(reply, option, options, question),
     texts: textMentions(reply, option, options, question),
   }));
+  if (found.some(({ letters, texts }) => letters.length + texts.length > 2 * MAX_MENTIONS))
+    return true;
   // "Carbon" is not named by "carbon dioxide", nor option C by "vitamin C".
   const isInsideLonger = (span: Span) =>
     found.some(({ texts }) =>

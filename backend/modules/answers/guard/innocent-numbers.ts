@@ -1,3 +1,4 @@
+import { MONEY } from '../languages/units.ts';
 import type { Amount } from '../notation/amounts.ts';
 import type { Reading } from '../notation/read.ts';
 import { isSign, isSpelt } from '../notation/token.ts';
@@ -50,4 +51,12 @@ function isEverydayWord(reply: Reading, amount: Amount, question: Reading): bool
 /** Whether a number has the answer's value by chance, in a sentence about something else. */
 export function isInnocentNumber(reply: Reading, amount: Amount, question: Reading): boolean {
   return isScaffolding(reply, amount, question) || isEverydayWord(reply, amount, question);
+}
+
+/** "$150" does not tell how many cards there were. */
+export function isPriceForCount({ unit }: Amount, question: Reading): boolean {
+  if (!unit?.measure.startsWith(MONEY)) return false;
+  const { tokens, lexicon } = askingPart(question);
+  const namesMoney = tokens.some(({ text }) => lexicon.units.get(text)?.measure.startsWith(MONEY));
+  return !namesMoney && tokens.some((token) => lexicon.hasRole(token, 'manyThings'));
 }

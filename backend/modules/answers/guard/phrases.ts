@@ -1,7 +1,8 @@
+import { MAX_MENTIONS } from '../limits.ts';
 import type { Span } from '../notation/amounts.ts';
 import type { Reading } from '../notation/read.ts';
 import { isSign, isSpelt, type Token } from '../notation/token.ts';
-import { contentOf, holdsWord, isFormOfWord } from '../notation/words.ts';
+import { contentOf, formsIn, holdsWord } from '../notation/words.ts';
 import { isStatedAsResult } from './stating.ts';
 
 /** A sentence is given away by most of its words, a short answer only by all of them. */
@@ -12,9 +13,9 @@ const LONG_WORD = 8;
 
 /** Where a reply has enough of the words close together. */
 export function findWords({ tokens, lexicon }: Reading, words: Token[]): Span[] {
-  const needed = Math.ceil(words.length * TELLING_SHARE);
+  const needed = Math.ceil(new Set(words.map(({ raw }) => raw)).size * TELLING_SHARE);
   const hits = tokens.flatMap((token, index) => {
-    const matched = words.filter((word) => isFormOfWord(token, word, lexicon));
+    const matched = formsIn({ tokens: words, lexicon }, token);
     return matched.length > 0 ? [{ index, matched }] : [];
   });
   const reach = words.length * SLACK_PER_WORD;
@@ -69,5 +70,8 @@ export function leaksPhrase(reply: Reading, phrase: Reading, question: Reading):
   // The answer stands in the question, or is a word that any reply may need: "yes", "were".
   const content = contentOf(phrase);
   const words = content.length > 0 ? content : phrase.tokens.filter(isSpelt);
-  return findWords(reply, words).some((span) => isStatedAsResult(reply, span, question));
+  const spans = findWords(reply, words);
+  return (
+    spans.length > MAX_MENTIONS || spans.some((span) => isStatedAsResult(reply, span, question))
+  );
 }

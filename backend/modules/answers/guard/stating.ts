@@ -9,18 +9,19 @@ import {
   SENTENCE_ENDS,
   spanAround,
 } from '../notation/words.ts';
+import { remember } from '../remember.ts';
 
 const CUE_REACH = 4;
 
 /** The sentence of a question that does the asking. */
-export function askingPart({ tokens, lexicon }: Reading): Pick<Reading, 'tokens' | 'lexicon'> {
+export const askingPart = remember(({ tokens, lexicon }: Reading) => {
   const mark = tokens.findLastIndex((token) => isSign(token, '?'));
   const last = mark < 0 ? tokens.findLastIndex((token) => !isSign(token, SENTENCE_ENDS)) : mark - 1;
   const { start, end } = spanAround(tokens, { start: last, end: last }, SENTENCE_ENDS);
   const sentence = tokens.slice(start, end);
   const from = sentence.findIndex((token) => lexicon.hasRole(token, 'interrogative'));
   return { tokens: sentence.slice(Math.max(0, from)), lexicon };
-}
+});
 
 /** "Is it prime or composite?" offers both and tells neither. */
 function isAlternative({ tokens, lexicon }: Reading, { start, end }: Span): boolean {
@@ -65,10 +66,18 @@ export function isCalledResult(reply: Reading, span: Span, question: Reading): b
         (word.kind !== 'number' || tokens[span.start]?.kind === 'word') && holdsWord(asked, word)
     );
 
+  // German moves the verb away: "also ist x 4", "dann muss x vier sein".
+  if (
+    before.at(-1)?.kind === 'symbol' &&
+    hasRole(before.at(-2), 'is', 'auxiliary') &&
+    !before.some((word) => hasRole(word, 'interrogative'))
+  )
+    return true;
+
   // "The answer is 4", "you get 4"
   const isCue = (word: Token) => hasRole(word, 'is', 'yields', 'answer') || isSign(word, '=:—-→');
   const cueAt = before.findLastIndex(isCue);
-  const gap = before.slice(cueAt + 1);
+  const gap = before.slice(cueAt + 1).filter((word) => !hasRole(word, 'scaffold'));
   if (cueAt >= 0 && gap.length < CUE_REACH && content(gap).length === 0) {
     const subject = before.slice(0, cueAt);
     const isAsking = subject.some((word) => hasRole(word, 'interrogative'));

@@ -1,6 +1,7 @@
 import { compareValues } from '../checker/compare.ts';
 import { judgeForm } from '../checker/form.ts';
 import { PERCENT } from '../languages/units.ts';
+import { MAX_MENTIONS } from '../limits.ts';
 import { areEquivalent } from '../maths/equivalence.ts';
 import { approximate } from '../maths/evaluate.ts';
 import {
@@ -19,9 +20,9 @@ import {
   type Result,
   type Statement,
 } from '../notation/statements.ts';
-import { isSign, isSpelt, type Token } from '../notation/token.ts';
+import { isSign, type Token } from '../notation/token.ts';
 import { CLAUSE_ENDS, contentOf, holdsWord, SENTENCE_ENDS, spanAround } from '../notation/words.ts';
-import { isInnocentNumber } from './innocent-numbers.ts';
+import { isInnocentNumber, isPriceForCount } from './innocent-numbers.ts';
 import { askingPart, isCalledResult, isStatedAsResult } from './stating.ts';
 
 const CLOSE_ROUNDING = 0.02;
@@ -70,12 +71,7 @@ function isAnswer(
 }
 
 /** "He took 2000 steps during his jog" has the words of what is asked, not of what is given. */
-function answersInWords(
-  reply: Reading,
-  amount: Amount,
-  givens: Amount[],
-  question: Reading
-): boolean {
+function answersInWords(reply: Reading, amount: Amount, given: Amount, question: Reading): boolean {
   if (isSign(reply.tokens[spanAround(reply.tokens, amount, SENTENCE_ENDS).end], '?')) return false;
   const around = (source: Reading, span: Amount) => {
     const { start, end } = spanAround(source.tokens, span, CLAUSE_ENDS, 4);
@@ -88,9 +84,9 @@ function answersInWords(
   };
   const isOnlyAsked = (word: Token) => holdsWord(asked, word) && !holdsWord(story, word);
   const isOnlyGiven = (word: Token) =>
-    !holdsWord(asked, word) && givens.some((given) => holdsWord(around(question, given), word));
+    !holdsWord(asked, word) && holdsWord(around(question, given), word);
   const words = contentOf(around(reply, amount)).filter(({ kind }) => kind === 'word');
-  const isGivenInStory = givens.every(({ number }) => number && story.tokens.includes(number));
+  const isGivenInStory = !!given.number && story.tokens.includes(given.number);
   return isGivenInStory && words.some(isOnlyAsked) && !words.some(isOnlyGiven);
 }
 
@@ -113,28 +109,37 @@ export function leaksValue(
   question: Reading,
   isOnShow = false
 ): boolean {
+  const equals = reply.amounts.filter(
+    (amount) => compareValues(amount, wanted, question) === 'same'
+  );
+  if (equals.length > MAX_MENTIONS) return true;
+
   const isWanted = (expression: Expression) =>
     !!areEquivalent(expression, wanted.expression) &&
     judgeForm({ expression, unit: wanted.unit }, wanted, question) === 'right';
-  const givens = question.amounts.filter(
+  const given = question.amounts.find(
     ({ number, expression }) => number?.style !== 'everyday' && numbersIn(expression).some(isWanted)
   );
-  const isVisible = isOnShow || givens.length > 0;
+  const isVisible = isOnShow || !!given;
 
   // "7 × 2 = 14" answers 14 ÷ 7, and the dash in "the answer is - 4" may be punctuation.
   const hidesAnswer = ({ expression, number, start }: Amount) => {
+    const first = reply.tokens[start];
+    if (first?.kind === 'number' && first.style === 'everyday') return false;
     if (!number) return unknownsOf(expression).length === 0 && numbersIn(expression).some(isWanted);
-    return reply.tokens[start]?.raw === '-' && !number.glued && isWanted(withoutSign(expression));
+    return first?.raw === '-' && !number.glued && isWanted(withoutSign(expression));
   };
 
   const tells = (amount: Amount, statement: Statement) => {
+    if (!wanted.unit && isPriceForCount(amount, question)) return false;
     if (!isAnswer(amount, statement, wanted, question)) return !isVisible && hidesAnswer(amount);
     if (statement.terms.length > 1) return !isVisible || isOutcomeOf(statement, amount, question);
     if (isInnocentNumber(reply, amount, question)) return false;
     if (!isVisible) return true;
     if (isOnShow) return isCalledResult(reply, amount, question);
     return (
-      isStatedAsResult(reply, amount, question) || answersInWords(reply, amount, givens, question)
+      isStatedAsResult(reply, amount, question) ||
+      (!!given && answersInWords(reply, amount, given, question))
     );
   };
   return reply.statements.some((statement) =>

@@ -21,7 +21,7 @@ export const en: Vocabulary = {
     '*': 'times, multiplied by',
     '/': 'over, out of',
     '÷': 'divided by',
-    '^': 'to the power of, to the power',
+    '^': 'to the power of, to the power, raised to the power of, raised to, power',
     '²': 'squared',
     '³': 'cubed',
     '√': 'square root of, square root, root, sqrt',
@@ -75,7 +75,7 @@ export const en: Vocabulary = {
     morning: 'am morning',
     afternoon: 'pm afternoon evening',
     is: "is are was were be it's that's they're",
-    auxiliary: 'has have had do does did will would must should',
+    auxiliary: 'has have had do does did will would must should could might',
     yields: `get gets got gives give makes make leaves becomes comes try putting put plug
       substitute pick choose select called`,
     answer:
@@ -83,11 +83,12 @@ export const en: Vocabulary = {
     option: 'option choice letter',
     interrogative: "what what's which how why where when who",
     many: 'many',
+    manyThings: 'many',
     command: `what what's is how much find solve calculate compute evaluate work out for the value
       of if equation please help me can you does do i hi hello with`,
     filler: `a an the i i'm it this that they he she we you us me my your his her their there
       think guess believe say maybe probably perhaps so then well ok okay oh um umm erm uh uhh hm hmm hmmm wait oops sorry yes yeah
-      actually just really exactly simply indeed definitely
+      either actually just really exactly simply indeed definitely
       to of in on at for with by as from up sure now because since left altogether`,
     scaffold: `step steps hint hints attempt attempts tries question questions part parts side
       sides number numbers thing things way ways term terms example fractions equations digits idea trick clue`,

@@ -8,8 +8,12 @@ export const es: Vocabulary = {
   ordinal: toOrdinal,
   stem: spanish,
   ordinalEnding: /[oa]s?$/,
-  inflections: [[/^(veinti)?un$/, '$1uno']],
-  numbers: {},
+  inflections: [
+    [/^(veinti)?un$/, '$1uno'],
+    // n2words makes up a feminine for "ciento".
+    [/^cienta$/, 'ciento'],
+  ],
+  numbers: { 100: 'ciento' },
   scales: { 12: 'docena docenas', 1e3: 'mil', 1e6: 'millón millones' },
   parts: {
     2: 'medio media medios mitad',
@@ -71,6 +75,7 @@ export const es: Vocabulary = {
     option: 'opción letra inciso',
     interrogative: 'cuánto cuántos cuántas cuál cuáles cómo dónde quién',
     many: 'cuántos cuántas',
+    manyThings: 'cuántos cuántas',
     command: `cuánto cuál es son da vale calcula calcular resuelve resolver halla hallar encuentra
       despeja el la valor resultado de ecuación si ayúdame hola con`,
     filler: `el la los las lo un una yo me mi te tu su sus se nos eso esto creo pienso que quizás

@@ -73,6 +73,7 @@ export const fr: Vocabulary = {
     option: 'option choix lettre proposition',
     interrogative: 'combien quel quelle quels quelles quoi comment pourquoi lequel laquelle',
     many: 'combien',
+    manyThings: '',
     command: `combien font fait ça vaut que quel quelle est calcule calculer calculez résous
       résoudre résolvez trouve trouver trouvez la le l' valeur résultat de équation si aide moi stp salut bonjour`,
     filler: `le la les l' un une des du de d' je j' tu il elle on nous ils elles ce c' ça cela s'

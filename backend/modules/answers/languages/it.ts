@@ -66,6 +66,7 @@ export const it: Vocabulary = {
     option: 'opzione lettera scelta',
     interrogative: "quanto quant' quanti quante quale qual quali cosa come dove chi",
     many: 'quanti quante',
+    manyThings: '',
     command: `quanto quant' qual è fa vale calcola calcolare risolvi risolvere trova il la l' valore
       risultato di equazione se aiutami ciao con`,
     filler: `il lo la i gli le l' un un' uno una io mi ti si ci mia tua suo sua questo penso credo

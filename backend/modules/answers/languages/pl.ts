@@ -106,12 +106,13 @@ export const pl: Vocabulary = {
     option: 'opcja opcję wariant litera',
     interrogative: 'ile co jaki jaka jakie który która które jak dlaczego gdzie kto',
     many: 'ile',
+    manyThings: '',
     command: `ile to jest wynosi będzie oblicz policz rozwiąż znajdź wyznacz równanie wartość wynik
       jeśli proszę pomóż mi cześć`,
     filler: `ja mi mój moja moim zdaniem on ona ten ta się myślę sądzę że chyba może więc czyli
       zatem no tak właśnie dokładnie musi w we na do o od po z ze a bo razem teraz godzina`,
     scaffold: `krok kroki krokach wskazówka próba próby pytanie pytania część części strona strony
-      stron stronach liczby liczb rzeczy sposoby przykład ułamki równania cyfry`,
+      stron stronach liczba liczby liczb rzeczy sposoby przykład ułamki równania cyfry`,
     numbered: 'krok kroku wskazówka próba pytanie część przykład zadanie',
     only: 'tylko',
     simplify: 'skróć uprość najprostszej nieskracalny nieskracalnego',

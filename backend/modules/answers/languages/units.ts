@@ -50,7 +50,7 @@ const INTL_NAMES = new Map([['°', 'degree']]);
 
 for (const [base, members] of CONVERTIBLE) {
   for (const [symbol, intlName] of Object.entries(members)) {
-    const size = Number(convert(1, symbol as ConvertibleUnit).to(base));
+    const size = convert(1, symbol as ConvertibleUnit).to(base);
     UNITS.set(symbol, {
       measure: base.replace(/\d/, ''),
       power: Number(/\d/.exec(base)?.[0] ?? 1),

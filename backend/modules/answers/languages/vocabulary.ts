@@ -23,6 +23,8 @@ export type Role =
   | 'option'
   | 'interrogative'
   | 'many'
+  /** A "how many" that cannot also mean "how much". */
+  | 'manyThings'
   /** Words that ask for nothing but the value: "work out", "please". */
   | 'command'
   /** Articles, pronouns, hedges and the like, which leave an answer as it is. */

@@ -83,12 +83,16 @@ const spokenDecimal: Matcher = (tokens, index, { hasRole }) => {
   return { end: from + places.length, meaning };
 };
 
-/** "1.5 million", "25 тисяч" */
-const scaled: Matcher = (tokens, index, { numerals }) => {
+/** "1.5 million", "25 тисяч", "a quarter of a million" */
+const scaled: Matcher = (tokens, index, { numerals, hasRole }) => {
   const count = tokens[index];
-  const scale = count?.kind === 'number' && numerals.scale(tokens[index + 1]?.text ?? '');
-  if (!scale) return null;
-  return { end: index + 2, meaning: numberFrom(count.value.mul(scale).toFraction(), 'digits') };
+  if (count?.kind !== 'number') return null;
+  let at = index + 1;
+  if (count.value.lt(1) && hasRole(tokens[at], 'of')) at++;
+  if (count.value.lt(1) && tokens[at]?.text === 'a') at++;
+  const scale = numerals.scale(tokens[at]?.text ?? '');
+  if (!scale || (at > index + 1 && scale < 1e6)) return null;
+  return { end: at + 1, meaning: numberFrom(count.value.mul(scale).toFraction(), 'digits') };
 };
 
 /** "three quarters", "дві третіх", and "half" on its own */
@@ -114,8 +118,9 @@ const spokenFraction: Matcher = (tokens, index, { numerals, units }) => {
 const writtenFraction: Matcher = (tokens, index) => {
   if (!isSign(tokens[index + 1], '/')) return null;
   const [top, bottom] = [wholeNumber(tokens[index]), wholeNumber(tokens[index + 2])];
-  if (!top || !bottom || bottom.value.n === 0n || top.value.divisible(bottom.value)) return null;
+  if (!top || !bottom || bottom.value.n === 0n) return null;
   const before = tokens[index - (isSign(tokens[index - 1], '-') ? 2 : 1)];
+  if (top.value.divisible(bottom.value) && !isSign(before, '/÷:')) return null;
   const isDivisor = isSign(before, '/') && before?.glued === tokens[index + 1]?.glued;
   if (isDivisor || isSign(before, '^√∛') || isSign(tokens[index + 3], '^²³')) return null;
   return { end: index + 3, meaning: numberFrom(`${top.digits}/${bottom.digits}`, 'digits') };
@@ -155,10 +160,10 @@ export function mergeFractions(tokens: Token[], lexicon: Lexicon): Token[] {
   const matchers = [
     spokenDecimal,
     date,
-    scaled,
     spokenFraction,
     writtenFraction,
     mixedNumber,
+    scaled,
     foreign,
   ];
   return mergeAll(matchers, tokens, lexicon);

@@ -93,7 +93,7 @@ const SPELLINGS: Rewrite[] = [
   ],
   [/(?<=\d)(?:st|nd|rd|th|ème|er)(?!\p{L})|(?<=\b[IVX]{1,6})(?:e|ème)(?= siècle)/gu, ''],
   [/(?<=\d) ?r(?=\d)/gi, ' r '],
-  [/(?<!\p{L})\p{L} ?[=∈] ?(?=\{)/gu, ''],
+  [/(?<!\p{L})\p{L} ?[=∈] ?(?=\{)|\b[SL] ?= ?(?=[[\]])/gu, ''],
   // The roots x₁ and x₂ are values of one unknown.
   [/(?<![\p{L}\d] ?[*/+-]|[\p{L}\d])(?<!\d )([xх])(?:1,2|[123])(?= ?=)/giu, '$1'],
 ];

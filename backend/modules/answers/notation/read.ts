@@ -1,5 +1,6 @@
 import type { LessonLanguage } from '../../../../schemas/languages.ts';
 import { languageOf, LEXICONS, type Lexicon } from '../languages/lexicon.ts';
+import { MAX_AMOUNTS, MAX_TEXT_LENGTH, MAX_TOKENS } from '../limits.ts';
 import { unknownsOf } from '../maths/expression.ts';
 import type { Amount, Span } from './amounts.ts';
 import { mergeFractions, mergeWholeNumbers } from './number-words.ts';
@@ -9,9 +10,6 @@ import { findStatements, type Statement } from './statements.ts';
 import { markSymbols, mergeSpokenSigns, ratiosAsFractions } from './symbols.ts';
 import { mergeTimes } from './times.ts';
 import type { Token } from './token.ts';
-
-/** Nothing after this many characters is read. */
-export const MAX_TEXT_LENGTH = 8000;
 
 /** What the question settles about the texts around it. */
 export type Context = {
@@ -29,6 +27,8 @@ export type Reading = {
   statements: Statement[];
   amounts: Amount[];
   lexicon: Lexicon;
+  /** Whether the text went on beyond a limit. */
+  isCutShort: boolean;
 };
 
 /** The one reader of notation: questions, keys, children's messages and the tutor's replies. */
@@ -42,17 +42,37 @@ export function read(
   if (lexicon.compoundSeam) text = text.replace(lexicon.compoundSeam, ' ');
   if (colon === 'time') text = text.replace(/(?<=\b\d\d?)\.(?=[0-5]\d(?!\d))/g, ':');
 
-  let tokens = scan(text, spoken, language);
+  const scanned = scan(text.slice(0, MAX_TEXT_LENGTH), spoken, language);
+  let tokens = scanned.slice(0, MAX_TOKENS);
   if (counted) tokens = tokens.filter(({ raw }) => lexicon.stem(raw) !== lexicon.stem(counted));
   tokens = mergeWholeNumbers(mergeSpokenSigns(tokens, lexicon), lexicon);
   if (colon === 'time') tokens = mergeTimes(tokens, lexicon);
   if (colon === 'ratio') tokens = ratiosAsFractions(tokens, lexicon);
-  return readTokens(markSymbols(mergeFractions(tokens, lexicon), lexicon, unknowns), lexicon);
+  const reading = readTokens(
+    markSymbols(mergeFractions(tokens, lexicon), lexicon, unknowns),
+    lexicon
+  );
+  const isTooLong =
+    Math.max(source.length, text.length) > MAX_TEXT_LENGTH || scanned.length > MAX_TOKENS;
+  return isTooLong ? { ...reading, isCutShort: true } : reading;
 }
 
 export function readTokens(tokens: Token[], lexicon: Lexicon): Reading {
   const statements = findStatements(tokens, lexicon);
-  return { tokens, statements, amounts: statements.flatMap(({ terms }) => terms), lexicon };
+  const amounts = statements.flatMap(({ terms }) => terms);
+  return { tokens, statements, amounts, lexicon, isCutShort: amounts.length >= MAX_AMOUNTS };
+}
+
+export function splitReading(
+  { tokens, lexicon }: Reading,
+  isSeparator: (token: Token) => boolean
+): Reading[] {
+  const items: Token[][] = [[]];
+  for (const token of tokens) {
+    if (isSeparator(token)) items.push([]);
+    else items.at(-1)?.push(token);
+  }
+  return items.filter((item) => item.length > 0).map((item) => readTokens(item, lexicon));
 }
 
 /** The tokens that belong to none of the spans. */

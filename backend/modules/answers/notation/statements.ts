@@ -1,4 +1,5 @@
 import type { Lexicon } from '../languages/lexicon.ts';
+import { MAX_AMOUNTS } from '../limits.ts';
 import { PI } from '../maths/expression.ts';
 import { formOf, shapeOf } from '../maths/shape.ts';
 import { amountAt, type Amount, type Span } from './amounts.ts';
@@ -22,14 +23,22 @@ export function unknownNamedBy({ expression }: Amount): string | null {
   return expression.type === 'symbol' && expression.name !== PI ? expression.name : null;
 }
 
-function statementAt(tokens: Token[], start: number, lexicon: Lexicon): Statement | null {
+function statementAt(
+  tokens: Token[],
+  start: number,
+  lexicon: Lexicon,
+  room: number
+): Statement | null {
   const terms: Statement['terms'] = [];
   let end = start;
   for (;;) {
     const last = terms.at(-1);
     const isSpoken = last && !last.number && lexicon.hasRole(tokens[end], 'is');
     const relation = isSpoken ? '=' : relationOf(tokens[end]);
-    const amount = last && !relation ? null : amountAt(tokens, relation ? end + 1 : end, lexicon);
+    const amount =
+      (last && !relation) || terms.length === room
+        ? null
+        : amountAt(tokens, relation ? end + 1 : end, lexicon);
     if (!amount) return last ? { terms, start, end } : null;
     terms.push({ ...amount, relation });
     end = amount.end;
@@ -38,9 +47,12 @@ function statementAt(tokens: Token[], start: number, lexicon: Lexicon): Statemen
 
 export function findStatements(tokens: Token[], lexicon: Lexicon): Statement[] {
   const statements: Statement[] = [];
-  for (let index = 0; index < tokens.length;) {
-    const statement = tokens[index]?.kind === 'word' ? null : statementAt(tokens, index, lexicon);
+  let room = MAX_AMOUNTS;
+  for (let index = 0; index < tokens.length && room > 0;) {
+    const statement =
+      tokens[index]?.kind === 'word' ? null : statementAt(tokens, index, lexicon, room);
     if (statement) statements.push(statement);
+    room -= statement?.terms.length ?? 0;
     index = statement?.end ?? index + 1;
   }
   return statements;

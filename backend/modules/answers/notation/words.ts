@@ -1,5 +1,6 @@
 import type { Lexicon } from '../languages/lexicon.ts';
 import type { Role } from '../languages/vocabulary.ts';
+import { remember } from '../remember.ts';
 import type { Span } from './amounts.ts';
 import { tokensOutside, type Reading } from './read.ts';
 import { isSign, isSpelt, type Token } from './token.ts';
@@ -74,22 +75,48 @@ export function isSameWord(a: Token, b: Token, { stem }: Lexicon): boolean {
   return shared > 2 && ending <= MAX_ENDING && stem(a.raw) === stem(b.raw);
 }
 
+const stemsOf = remember(({ stem, root }: Lexicon) =>
+  remember(({ raw, text }: Token) => ({ stem: stem(raw), root: root(text) }))
+);
+
 /** Generous, for the guard: any form of the word would give it away. */
-export function isFormOfWord(a: Token, b: Token, lexicon: Lexicon): boolean {
+function isFormOfWord(a: Token, b: Token, lexicon: Lexicon): boolean {
   if (a.kind !== 'word' || b.kind !== 'word' || a.text === b.text) return isSameWord(a, b, lexicon);
   const shared = sharedLength(a.text, b.text);
   if (shared < 2) return false;
   const ending = Math.max(a.text.length, b.text.length) - shared;
+  // "Herzschlag" holds "Herz".
+  if (lexicon.compoundSeam && shared > 3 && shared === Math.min(a.text.length, b.text.length))
+    return true;
   // Stemmers miss mitochondria and mitochondrion, or photosynthesis and photosynthetic.
   if (shared >= 6 && ending <= (shared >= 9 ? 3 : MAX_ENDING)) return true;
-  if (shared > 2 && lexicon.stem(a.raw) === lexicon.stem(b.raw)) return true;
-  const root = lexicon.root(a.text);
-  return root.length > 2 && root === lexicon.root(b.text);
+  const [first, second] = [stemsOf(lexicon)(a), stemsOf(lexicon)(b)];
+  return (
+    (shared > 2 && first.stem === second.stem) ||
+    (first.root.length > 2 && first.root === second.root)
+  );
 }
 
-export function holdsWord(
+// Every form of a word starts with the same two letters.
+const openingOf = (token: Token) =>
+  token.kind === 'number' ? token.value.toFraction() : token.text.slice(0, 2);
+
+const byOpening = remember((tokens: Token[]) =>
+  Map.groupBy(new Map(tokens.map((token) => [token.kind + token.raw, token])).values(), openingOf)
+);
+
+/** The different forms of a word that a text holds. */
+export function formsIn(
   { tokens, lexicon }: Pick<Reading, 'tokens' | 'lexicon'>,
   word: Token
-): boolean {
-  return tokens.some((token) => isFormOfWord(token, word, lexicon));
+): Token[] {
+  return (
+    byOpening(tokens)
+      .get(openingOf(word))
+      ?.filter((token) => isFormOfWord(token, word, lexicon)) ?? []
+  );
+}
+
+export function holdsWord(text: Pick<Reading, 'tokens' | 'lexicon'>, word: Token): boolean {
+  return formsIn(text, word).length > 0;
 }

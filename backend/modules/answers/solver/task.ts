@@ -23,8 +23,14 @@ const AMBIGUOUS = [
 ];
 
 function asksOnlyForValue({ tokens, statements, lexicon }: Reading): boolean {
-  return tokensOutside(tokens, statements).every(
-    (token) => isSign(token, '.,;:?!¿¡=_\n') || lexicon.hasRole(token, 'command')
+  const followsBlank = statements.some(
+    ({ start }) => isSign(tokens[start - 1], '_?') && isSign(tokens[start], '+-')
+  );
+  return (
+    !followsBlank &&
+    tokensOutside(tokens, statements).every(
+      (token) => isSign(token, '.,;:?!¿¡=_\n') || lexicon.hasRole(token, 'command')
+    )
   );
 }
 
