@@ -13,10 +13,12 @@ export function tutorRoutes(deps: Deps) {
       const { familyId, childId } = c.var;
       const { id = randomUUID(), imageKey = null, text, inputMode } = c.req.valid('json');
       const message = { id, text, imageKey, inputMode };
-      return c.json(await takeTurn({ familyId, childId, sessionId: c.req.param('id'), message }));
+      const request = { familyId, childId, sessionId: c.req.param('id'), message };
+      return c.json(await takeTurn(request, c.req.raw.signal));
     })
     .post('/sessions/:id/reveal', childOnly(deps), async (c) => {
       const { familyId, childId } = c.var;
-      return c.json(await takeTurn({ familyId, childId, sessionId: c.req.param('id') }));
+      const request = { familyId, childId, sessionId: c.req.param('id') };
+      return c.json(await takeTurn(request, c.req.raw.signal));
     });
 }

@@ -7,7 +7,7 @@ const STRAY_BOLD = /(?<![\p{N})])\*\*(?!\p{N})|\*\*(?![\p{N}(])/gu;
 export const stripMarkdown = (text: string) =>
   text
     .replace(/^ *(```\w*|[-*]{3,}|\|[-:| ]+\|) *$\n?/gm, '')
-    .replace(/`+([^`\n]+)`+/g, '$1')
+    .replace(/`{1,3}([^`\n]+)`{1,3}/g, '$1')
     .replace(/^ *(#{1,6}|>) +/gm, '')
     .replace(/^ *(\* +|- +(?=[\p{L}*]{2}))/gmu, '• ')
     .replace(/!?\[([^\]\n]{0,200})\]\(https?:[^)\s]+\)/g, '$1')

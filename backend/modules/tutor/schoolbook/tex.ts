@@ -10,7 +10,7 @@ const BARE_SCRIPT = new RegExp(
   String.raw`(?<=[\p{L}\p{N})])(?:[\^_]${GROUP}|\^\\circ|(\^-?|_)(\d+)(?![.,]?\d))`,
   'gu'
 );
-const BARE_COMMAND = new RegExp(String.raw`\d*\\[a-zA-Z]+(?:\[\w+\])?(?:${GROUP})*`, 'g');
+const BARE_COMMAND = new RegExp(String.raw`\d?\\[a-zA-Z]+(?:\[\w+\])?(?:${GROUP})*`, 'g');
 /** With one backslash, JSON reads \frac as a form feed and "rac", and \times as a tab and "imes". */
 const SWALLOWED_ESCAPE = /[\f\b](?=[a-z])|\t(?=imes|ext|heta|frac)|\r(?=ight)|\n(?=eq\b)/g;
 const ATOM_COUNT = /(?<=[a-z)])\d+/gi;

@@ -24,6 +24,13 @@ import {
 const { model, backend, emptyChat, openChat } = await scriptedBackend();
 const wrong = turnJson({ judged: 'incorrect', suggestedHintLevel: 1 });
 
+const requestFor = ({ parent, child, id }) => ({
+  familyId: parent.familyId,
+  childId: child.id,
+  sessionId: id,
+  message: { id: randomUUID(), text: 'x = 5', imageKey: null, inputMode: 'text' },
+});
+
 /** Sends a wrong answer and keeps it with the model until `land` is called. */
 async function inFlight(chat, fields = {}) {
   const call = model.hold();
@@ -59,17 +66,27 @@ describe('a message counts once', () => {
     expect(await chat.notifications()).toEqual(['session_end']);
   });
 
+  test('a retry after a dropped connection does not wait for the first model call', async () => {
+    const chat = await openChat();
+    const request = requestFor(chat);
+    const [takeTurn, connection, call] = [
+      createTurnTaker(backend.deps),
+      new AbortController(),
+      model.hold(),
+    ];
+    const first = takeTurn(request, connection.signal);
+    await call.reached;
+    connection.abort();
+    const retried = await takeTurn(request);
+    call.release(wrong);
+    expect(await first).toEqual(retried);
+  });
+
   test('a retry in another process takes the lease over', async () => {
     const chat = await openChat();
-    const message = { id: randomUUID(), text: 'x = 5', imageKey: null, inputMode: 'text' };
-    const first = await inFlight(chat, { id: message.id });
+    const request = requestFor(chat);
+    const first = await inFlight(chat, { id: request.message.id });
     model.next(wrong);
-    const request = {
-      familyId: chat.parent.familyId,
-      childId: chat.child.id,
-      sessionId: chat.id,
-      message,
-    };
     const retried = await createTurnTaker(backend.deps)(request);
     expect(await ok(first.land())).toEqual(retried);
     expect((await chat.read()).messages).toHaveLength(4);

@@ -42,14 +42,19 @@ async function takeTurn(deps: Deps, request: TurnRequest) {
 
 /**
  * Copies of a message that reach this process together share one turn. That only saves model
- * calls: the commit is what makes a message count once, across processes.
+ * calls: the commit is what makes a message count once, across processes. Once the sender has hung
+ * up, a retry takes the turn over and gets a whole deadline of its own.
  */
 export function createTurnTaker(deps: Deps) {
-  const underWay = new Map<string, Promise<Turn>>();
-  return (request: TurnRequest) => {
+  const underWay = new Map<string, { turn: Promise<Turn>; hangUp?: AbortSignal }>();
+  return (request: TurnRequest, hangUp?: AbortSignal) => {
     const name = `${request.childId} ${request.sessionId} ${turnId(request)}`;
-    const turn = underWay.get(name) ?? takeTurn(deps, request).finally(() => underWay.delete(name));
-    underWay.set(name, turn);
+    const shared = underWay.get(name);
+    if (shared && !shared.hangUp?.aborted) return shared.turn;
+    const turn: Promise<Turn> = takeTurn(deps, request).finally(() => {
+      if (underWay.get(name)?.turn === turn) underWay.delete(name);
+    });
+    underWay.set(name, { turn, hangUp });
     return turn;
   };
 }

@@ -33,6 +33,7 @@ const sum = (expression: Expression): Task => ({ kind: 'arithmetic', expression 
 const isNumber = (node: Expression) => withoutSign(node).type === 'number';
 const hasFraction = (node: Expression) =>
   nodesOf(node).some((part) => part.type === 'number' && part.text.includes('/'));
+const denominatorOf = (node: Expression) => /\/(\d+)/.exec(formatExpression(node, 'en'))?.[1];
 
 /** The leftmost part whose operands are all worked out. */
 function readyPart(node: Expression): Expression {
@@ -78,8 +79,12 @@ function inPieces(part: Expression): Expression | undefined {
       operation('/', asNumber(piece.mul(right)), part.right)
     );
   }
-  if (hasFraction(part) && left.d !== right.d) {
-    const common = new Fraction(left.d).lcm(right.d);
+  if (hasFraction(part)) {
+    const areAlike = denominatorOf(part.left) === denominatorOf(part.right);
+    if (areAlike || left.d === 1n || right.d === 1n) return undefined;
+    const common = new Fraction(denominatorOf(part.left) ?? left.d).lcm(
+      denominatorOf(part.right) ?? right.d
+    );
     const over = (value: Fraction) =>
       numberNode(value, `${value.mul(common).toString()}/${common.toString()}`);
     return operation(operator, over(left), over(right));
@@ -117,6 +122,22 @@ function slipsOf(whole: Expression, part: Expression, value: Fraction, { words }
   return slips;
 }
 
+/** Unlike fractions are first written over one denominator. */
+function commonDenominatorStep(adding: Step, rewritten: Expression, voice: Voice): Step {
+  const { askDenominator, rewriteFractions, doing } = voice.words;
+  const shown = formatExpression(rewritten, voice.language);
+  return {
+    ...adding,
+    next: sum(rewritten),
+    question: askDenominator,
+    result: denominatorOf(rewritten) ?? shown,
+    instruction: `${rewriteFractions} ${askDenominator}`,
+    explanation: `${doing.fractions}: ${shown}.`,
+    moves: undefined,
+    inPieces: undefined,
+  };
+}
+
 /** The next step of a calculation; null once it is a number. */
 export function arithmeticStep(whole: Expression, voice: Voice): Step | null {
   const { words, language } = voice;
@@ -133,17 +154,18 @@ export function arithmeticStep(whole: Expression, voice: Voice): Step | null {
   const question = sign === 'percent' ? words.asDecimal(shown) : words.whatIs(shown);
   const isBasic = part.type === 'operation' && part.operator !== '^' && part.operator;
 
-  return {
+  const step: Step = {
     task: sum(whole),
     next: isNumber(rest) ? null : sum(rest),
     question: part === whole ? words.askWhole : question,
     result,
     idea: part === whole || sign === 'percent' ? words.ideas[topic] : words.orderIdea,
     instruction: `${words.methods[topic]} ${question}`,
-    explanation: `${words.doing[topic]}: ${shown} = ${result}.`,
+    explanation: `${words.doing[sign]}: ${shown} = ${result}.`,
     moves: isBasic ? { right: isBasic, wrong: MIXED_UP_WITH[isBasic] } : undefined,
     inPieces: pieces && sum(pieces),
     slips: slipsOf(whole, part, value, voice),
     examples: part === whole || sign === 'percent' ? EXAMPLES[topic] : ['7 + 6 * 9', '50 - 4 * 8'],
   };
+  return topic === 'fractions' && pieces ? commonDenominatorStep(step, pieces, voice) : step;
 }

@@ -9,7 +9,7 @@ export const en = {
   greeting: 'Let’s work it out together.',
   photoRead: 'Here is what I read in your photo. We need to find x.',
   howDidYou: 'You already have an idea! How did you get there? Show me how you began.',
-  solved: 'Yes, that’s it! You stuck with it and got there. Well done!',
+  solved: 'Yes, that’s it! Well done!',
   rightStep: [
     'That’s right. Now we have:',
     'Good step! Here is where we are:',
@@ -44,6 +44,8 @@ export const en = {
   whatIsLeft: 'What is left?',
 
   askWhole: 'How could you begin, and what do you get?',
+  askDenominator: 'What is the smallest common denominator of these fractions?',
+  rewriteFractions: 'Find a number that both denominators divide into.',
   asDecimal: (percent: string) => `What is ${percent} as a decimal?`,
   orderIdea: 'The order matters: brackets, then powers, then × and ÷, then + and −.',
   ideas: {
@@ -74,7 +76,7 @@ export const en = {
     '*': 'Multiply',
     '/': 'Divide',
     '^': 'Work out the power',
-    fractions: 'Work over a common denominator',
+    fractions: 'Write both over a common denominator',
     percent: 'Write the percentage as a number',
     root: 'Take the root',
     negate: 'Change the sign',
