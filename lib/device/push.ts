@@ -66,8 +66,8 @@ function getToken() {
       unsubscribe();
       resolve(token ? { status: 'ready', token } : { status: 'unavailable' });
     }
-    const deadline = setTimeout(() => settle(), TOKEN_TIMEOUT_MS);
     const unsubscribe = onTokenChange(settle);
+    const deadline = setTimeout(() => settle(), TOKEN_TIMEOUT_MS);
     getDevicePushTokenAsync().then(
       (issued) => settle(toDevice(issued)),
       () => settle()
