@@ -13,7 +13,16 @@ const NOT_FOR_PHONES = /^\/(dev|backend|scripts)\/|^(?!\/node_modules\/).*\/test
 // The Hermes compiler has no build for Linux on Arm.
 const HAS_BYTECODE = process.platform !== 'linux' || process.arch === 'x64';
 
-const sourceMapSchema = z.object({ sources: z.array(z.string()) });
+const flatMapSchema = z.object({ sources: z.array(z.string()) });
+const sourceMapSchema = flatMapSchema.or(
+  z.object({ sections: z.array(z.object({ map: flatMapSchema })) })
+);
+
+/** Bytecode comes with a flat source map, and plain JavaScript with one in sections. */
+export function sourcesOf(sourceMap: unknown): string[] {
+  const parsed = sourceMapSchema.parse(sourceMap);
+  return 'sources' in parsed ? parsed.sources : parsed.sections.flatMap(({ map }) => map.sources);
+}
 
 /** What is wrong with a bundle that was made from these files. */
 export function sourceProblems(sources: string[]): string[] {
@@ -43,7 +52,7 @@ export function checkBundles(scratch: string): string[] {
     const [mapFile] = globSync(path.join(output, '_expo/static/js', platform, '*.map'));
     if (!mapFile) return [`The ${platform} bundle has no source map`];
 
-    const { sources } = sourceMapSchema.parse(JSON.parse(readFileSync(mapFile, 'utf8')));
+    const sources = sourcesOf(JSON.parse(readFileSync(mapFile, 'utf8')));
     const megabytes = (statSync(mapFile.replace(/\.map$/, '')).size / 1e6).toFixed(2);
     const format = HAS_BYTECODE ? 'Hermes bytecode' : 'JavaScript';
     console.log(`${platform} bundle: ${megabytes} MB of ${format}, from ${sources.length} files`);

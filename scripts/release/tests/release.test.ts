@@ -4,7 +4,7 @@ import path from 'node:path';
 
 import { expect, onTestFinished, test } from 'vitest';
 
-import { sourceProblems } from '../bundles.ts';
+import { sourceProblems, sourcesOf } from '../bundles.ts';
 import { mergedPermissions, permissionProblems } from '../permissions.ts';
 
 const APP_SOURCES = ['/index.tsx', '/lib/device/index.ts', '/node_modules/a/dev/tests/b.js'];
@@ -16,6 +16,13 @@ function manifestFile(permissions: string) {
   writeFileSync(file, `<manifest>${permissions}</manifest>`);
   return file;
 }
+
+test('both kinds of source map give the same files', () => {
+  const sections = APP_SOURCES.map((file) => ({ map: { sources: [file] } }));
+
+  expect(sourcesOf({ sources: APP_SOURCES })).toEqual(APP_SOURCES);
+  expect(sourcesOf({ sections })).toEqual(APP_SOURCES);
+});
 
 test("a bundle of the app and its libraries passes, whatever a library's folders are called", () => {
   expect(sourceProblems(APP_SOURCES)).toEqual([]);
