@@ -87,13 +87,13 @@ test('dictation fills the draft in the remembered language, and never sends', as
   family,
 }) => {
   await ask(page);
-  await button(page, 'Lesson language: English').click();
+  await button(page, 'Lesson language: English (EN)').click();
   await expect(page.getByRole('radio')).toHaveCount(7);
   const saved = page.waitForResponse((response) => response.request().method() === 'PATCH');
   await page.getByRole('radio', { name: 'Deutsch' }).click();
   await saved;
   await page.reload();
-  await expect(button(page, 'Lesson language: Deutsch')).toBeVisible();
+  await expect(button(page, 'Lesson language: Deutsch (DE)')).toBeVisible();
 
   await setDevice(page, { phrase: 'fünf' });
   await messageField(page).fill('x =');

@@ -23,6 +23,7 @@ export function DictationButtons({ roomy, listening, onPress }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('tutor', { keyPrefix: 'dictation' });
   const language = useLessonLanguage();
+  const code = language.toUpperCase();
   const chooseLanguage = useChooseLessonLanguage();
   const [choosing, setChoosing] = useState(false);
 
@@ -39,13 +40,13 @@ export function DictationButtons({ roomy, listening, onPress }: Props) {
       )}
       <View style={styles.rule} />
       <Touchable
-        aria-label={`${t('language')}: ${LANGUAGE_NAMES[language]}`}
+        aria-label={`${t('language')}: ${LANGUAGE_NAMES[language]} (${code})`}
         disabled={listening}
         onPress={() => setChoosing(true)}
         style={styles.language}
       >
         <Text variant="caption" color="blue" onTint>
-          {language.toUpperCase()}
+          {code}
         </Text>
         <Icon name="chevron-down" size={12} color="blue" onTint />
       </Touchable>

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
 import { Touchable } from '@/components/forms/Touchable';
-import { Disc } from '@/components/layout/Disc';
 import { Text } from '@/components/Text';
 import { useServices } from '@/lib/services';
 import { makeStyles, useTheme } from '@/lib/theme';
@@ -15,7 +14,7 @@ type Props = { subjectKey: SubjectKey | null; onPress: (sign: string) => void };
 
 export function SignKeys({ subjectKey, onPress }: Props) {
   const styles = useStyles();
-  const { colors, radius } = useTheme();
+  const { colors } = useTheme();
   const { t } = useTranslation('tutor');
   const { haptics } = useServices();
   const names = signsFor(subjectKey);
@@ -41,17 +40,13 @@ export function SignKeys({ subjectKey, onPress }: Props) {
               onPress(SIGNS[name]);
             }}
           >
-            <Disc size={40} radius={radius.control} fill={colors.quiet}>
+            <View style={styles.cap}>
+              {/* A raised or lowered digit is a speck unless it has something to lean on. */}
+              {/\p{No}/u.test(SIGNS[name]) && <View style={styles.base} />}
               <Text variant="header" allowFontScaling={false}>
-                {/* A raised or lowered digit is a speck unless it has something to lean on. */}
-                {/\p{No}/u.test(SIGNS[name]) && (
-                  <Text color="muted" allowFontScaling={false}>
-                    x
-                  </Text>
-                )}
                 {SIGNS[name]}
               </Text>
-            </Disc>
+            </View>
           </Touchable>
         ))}
       </ScrollView>
@@ -65,10 +60,26 @@ export function SignKeys({ subjectKey, onPress }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
+const useStyles = makeStyles(({ colors, size, space, radius }) => ({
   frame: { flexShrink: 1 },
   keys: { paddingRight: space.xxl },
   // Hints that the row goes on, however many keys happen to fit.
   fade: { position: 'absolute', top: 0, right: 0, bottom: 0, width: 32, pointerEvents: 'none' },
-  key: { width: size.touch, height: size.touch, alignItems: 'center', justifyContent: 'center' },
+  key: { width: size.touch, height: size.touch, padding: 2 },
+  cap: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.control,
+    backgroundColor: colors.quiet,
+  },
+  base: {
+    width: 9,
+    height: 11,
+    marginRight: 1,
+    borderWidth: 1,
+    borderColor: colors.muted,
+    borderRadius: 2,
+  },
 }));
