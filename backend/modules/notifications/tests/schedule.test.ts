@@ -6,6 +6,7 @@ import {
   signInParent,
 } from '../../../../tests/server/support/index.ts';
 import { MINUTE } from '../../../clock.ts';
+import { JOBS } from '../../../jobs/timetable.ts';
 import { endOfQuietHours } from '../quiet-hours.ts';
 import { WORDING } from '../wording.ts';
 import { addPhone, createHousehold, solve } from './household.ts';
@@ -154,4 +155,16 @@ describe('the weekly summary', () => {
     const week = { sessions: count, minutes: count, alone: 0, withHelp: 0 };
     expect(WORDING[locale].weekly(week).body).toContain(words);
   });
+});
+
+test('ten passes of each job at the same moment tell each thing once', async () => {
+  const allOn = { notifySessionEnd: true, notifyInactivity: true, notifyWeekly: true };
+  const { child, news } = await householdAt('2027-01-12T12:00Z', allOn);
+  await converse(child);
+  backend.clock.set('2027-01-19T12:00Z');
+  for (const job of JOBS)
+    await Promise.all(Array.from({ length: 10 }, () => job.run(backend.deps)));
+
+  const kinds = (await news()).map(({ target }) => target.kind);
+  expect(kinds.sort()).toEqual(['inactivity', 'session_end', 'weekly']);
 });
