@@ -39,14 +39,14 @@ export function ChildForm({ child }: Props) {
     if (done) goBack('/parent');
   }, [done]);
 
-  const submit = handleSubmit((entry) =>
-    save.mutate(entry, {
-      onSuccess: () => showToast(t(child ? 'form.saved' : 'form.added')),
-      onError: (error) => {
-        if (isApiError(error, 'pin_taken')) setFocus('pin');
-      },
-    })
-  );
+  const submit = handleSubmit(async (entry) => {
+    try {
+      await save.mutateAsync(entry);
+      showToast(t(child ? 'form.saved' : 'form.added'));
+    } catch (error) {
+      if (isApiError(error, 'pin_taken')) setFocus('pin');
+    }
+  });
   const pinError = isApiError(save.error, 'pin_taken') ? errorMessage(save.error) : undefined;
 
   return (
@@ -55,7 +55,7 @@ export function ChildForm({ child }: Props) {
       footer={
         <>
           {!pinError && <ErrorNotice error={save.error} />}
-          <Button label={t('common:save')} busy={save.isPending || done} onPress={submit} />
+          <Button label={t('common:save')} busy={formState.isSubmitting || done} onPress={submit} />
         </>
       }
     >

@@ -7,6 +7,7 @@ import { useIsTablet } from '@/lib/theme';
 import { useAlerts } from '@/modules/transcripts/data/useAlerts';
 
 import { TabBar } from './TabBar';
+import { TabScene } from './TabScene';
 
 const tab = (title: string, icon: IconName) => ({
   title,
@@ -31,6 +32,7 @@ export function DashboardTabs() {
       <Tabs
         backBehavior="history"
         screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
+        screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         tabBar={(props) => <TabBar {...props} insets={insets} rail={rail} />}
       >
         <Tabs.Screen name="index" options={{ ...tab(t('children'), 'users'), ...alertBadge }} />

@@ -24,17 +24,17 @@ export function TabButton({ options, focused, onPress }: Props) {
     >
       <View style={[styles.icon, focused && styles.focused]}>
         {options.tabBarIcon?.({ focused, color, size: 22 })}
-        {options.tabBarBadge !== undefined && (
-          <View style={styles.badge}>
-            <Text variant="caption" color="onSolid" center allowFontScaling={false}>
-              {options.tabBarBadge}
-            </Text>
-          </View>
-        )}
       </View>
       <Text variant="caption" color={ink} maxFontSizeMultiplier={MAX_TEXT_SCALE}>
         {options.title}
       </Text>
+      {options.tabBarBadge !== undefined && (
+        <View style={styles.badge}>
+          <Text variant="caption" color="onSolid" center allowFontScaling={false}>
+            {options.tabBarBadge}
+          </Text>
+        </View>
+      )}
     </Touchable>
   );
 }
@@ -51,8 +51,9 @@ const useStyles = makeStyles(({ tones, space, radius }) => ({
   focused: { backgroundColor: tones.green.tint },
   badge: {
     position: 'absolute',
-    top: -2,
-    right: space.xs,
+    top: space.xs,
+    left: '50%',
+    marginLeft: space.sm,
     minWidth: space.lg,
     paddingHorizontal: space.xs,
     borderRadius: radius.round,

@@ -66,7 +66,10 @@ test('an alert is cleared only once its transcript has loaded', async () => {
   await waitFor(() => expect(sent(CLEAR_ALERT)).toHaveLength(1));
 });
 
-test('a link to a deleted session says so', async () => {
+test('a link to a deleted session says so, and leads to the list', async () => {
   await open(transcriptUrl);
   expect(await screen.findByText('This session is gone')).toBeOnTheScreen();
+
+  await fireEvent.press(screen.getByRole('button', { name: 'See all sessions' }));
+  expect(await screen.findByText('Question 1')).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 
@@ -12,10 +13,12 @@ import { makeStyles } from '@/lib/theme';
 import { useRefresh } from '@/lib/useRefresh';
 import { childrenQuery } from '@/modules/children/data/useChildren';
 import { subjectsQuery } from '@/modules/subjects/data/useSubjects';
+import type { SessionDetails } from '@/schemas/transcripts';
 
 import { SESSIONS_KEY, type useSessions } from '../data/useSessions';
 import { listedAt, startsDay } from '../logic/session-facts';
 import { SessionCard } from './SessionCard';
+import { useReturnToRow } from './useReturnToRow';
 
 type Props = {
   feed: ReturnType<typeof useSessions>;
@@ -31,10 +34,13 @@ export function SessionList({ feed, openId, onOpen, empty }: Props) {
   const styles = useStyles();
   const format = useFormat();
   const pull = usePull(useRefresh(SHOWN));
+  const focused = useIsFocused();
+  const { list, leaveFrom } = useReturnToRow<SessionDetails>();
   const { sessions, newest, loadMore, loadingMore, moreError } = feed;
 
   return (
     <FlashList
+      ref={list}
       tabIndex={0}
       data={sessions}
       keyExtractor={({ id }) => id}
@@ -49,13 +55,16 @@ export function SessionList({ feed, openId, onOpen, empty }: Props) {
             session={item}
             when={format.time(listedAt(item))}
             selected={item.id === openId}
-            onPress={() => onOpen(item.id)}
+            onPress={() => {
+              leaveFrom(index);
+              onOpen(item.id);
+            }}
           />
         </View>
       )}
       // Held in place, the list would hide a session that has just finished above its top edge.
       maintainVisibleContentPosition={{ disabled: true }}
-      onEndReached={moreError ? undefined : loadMore}
+      onEndReached={focused && !moreError ? loadMore : undefined}
       onEndReachedThreshold={1}
       refreshControl={<RefreshControl {...pull} />}
       contentContainerStyle={styles.content}
