@@ -16,8 +16,13 @@ export function checkAnswer(key: AnswerKey, claimText: string): Verdict {
   const claim = read(claimText, context);
   const wording = wordingOf(claim);
   if (!wording || claim.isCutShort) return 'unknown';
-  if (wording === wordingOf(question) && answer.results.length > 0 && wording !== wordingOf(answer))
+  if (
+    wording === wordingOf(question) &&
+    answer.results.length > 0 &&
+    wording !== wordingOf(answer)
+  ) {
     return 'wrong';
+  }
 
   if (choice) return checkChoice(claim, choice, question);
   if (answer.results.length === 0) return checkPhrase(claim, expectation);
@@ -28,7 +33,8 @@ export function checkAnswer(key: AnswerKey, claimText: string): Verdict {
     answer.results.length > 1
       ? claimText.replaceAll(',', ', ')
       : claimText.replace(/(?<=\d)-(?=\d+\/\d)/, ' ');
-  if (retyped !== claimText && checkValues(read(retyped, context), answer, question) === 'right')
+  if (retyped !== claimText && checkValues(read(retyped, context), answer, question) === 'right') {
     return 'right';
+  }
   return checkValues(claim, answer, question);
 }

@@ -57,8 +57,9 @@ export function pickedOptions(claim: Reading, { options }: Choice, question: Rea
   const lettered = optionsLettered(options, letters[0]?.raw ?? '');
   const worded = optionsWorded(claim, options, question);
   // Where the options are letters themselves, "A" may be a label or a text.
-  if (worded.length > 0)
+  if (worded.length > 0) {
     return tokens.length === 1 ? [...new Set([...worded, ...lettered])] : worded;
+  }
   if (lettered.length === 0) return optionsCounted(claim, options);
 
   const at = tokens.findIndex((token) => token === letters[0]);

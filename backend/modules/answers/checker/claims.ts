@@ -75,8 +75,9 @@ export function childWrote(key: AnswerKey, claimText: string, messageText: strin
   const [claim, message] = [read(claimText, context), read(messageText, context)];
   const isQuote = ` ${wordingOf(message)} `.includes(` ${wordingOf(claim)} `);
   if (!wordingOf(claim)) return false;
-  if (claimText.length > MAX_CLAIM_LENGTH || finalResults(claim).length > MAX_ANSWER_PARTS)
+  if (claimText.length > MAX_CLAIM_LENGTH || finalResults(claim).length > MAX_ANSWER_PARTS) {
     return isQuote;
+  }
   const [pick] = choice ? pickedOptions(claim, choice, question) : [];
   if (pick) {
     const hasLetter = message.tokens.some(

@@ -124,8 +124,9 @@ export function compareValues(given: Value, wanted: Value, question: Reading): L
   const isGiven = question.amounts.some(
     ({ number }) => !!number && number.digits === given.number?.digits
   );
-  if (isGiven && usual === 'unsure' && isRoundingOf(wanted.expression, given.expression))
+  if (isGiven && usual === 'unsure' && isRoundingOf(wanted.expression, given.expression)) {
     return 'different';
+  }
   if (usual !== 'different' || !others.includes('same')) return usual;
   return isTime ? 'same' : 'unsure';
 }

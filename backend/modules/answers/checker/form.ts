@@ -27,8 +27,9 @@ function judgeAlgebra(
   const isNoLonger = lengthOf(given) <= lengthOf(wanted);
 
   // Expanding removes brackets and factorising adds them.
-  if ((bracketCount(given) === 0) !== (bracketCount(wanted) === 0))
+  if ((bracketCount(given) === 0) !== (bracketCount(wanted) === 0)) {
     return isSimplifying && isNoLonger ? 'unknown' : 'wrong';
+  }
   if (bracketCount(wanted) === 0) return isNoLonger ? 'right' : 'unknown';
   const isAsFactorised =
     bracketCount(given) === bracketCount(wanted) &&
@@ -36,38 +37,54 @@ function judgeAlgebra(
   return isAsFactorised ? 'right' : 'unknown';
 }
 
-/** Judges a value that equals the key's. It may still be the question, or only half-way there. */
-export function judgeForm(given: Value, wanted: Value, question: Reading): Verdict {
-  if (isWrittenAlike(given, wanted) || wanted.number?.style === 'time') return 'right';
-  const equals = question.amounts.filter(
-    (amount) => compareValues(amount, wanted, question) === 'same'
-  );
-  const isNotationTask = mentions(question, 'notation');
-  const isSimplifying = mentions(question, 'simplify');
-  // "Half of 1" holds the value of its answer by chance.
-  const toRewrite = equals.filter(
-    (amount) => !amount.number || question.amounts.length === 1 || isNotationTask || isSimplifying
-  );
-  if (toRewrite.some((amount) => isWrittenAlike(amount, given))) return 'wrong';
-
-  const [givenForm, wantedForm] = [formOf(given.expression), formOf(wanted.expression)];
-  if (givenForm === 'working')
-    return haveSameFactors(given.expression, wanted.expression) ? 'right' : 'unknown';
-  if (wantedForm === 'working') return toRewrite.length > 0 ? 'unknown' : 'right';
-  if (givenForm === 'symbolic' || wantedForm === 'symbolic') {
-    if (givenForm !== wantedForm) return 'unknown';
-    return toRewrite.length > 0 ? judgeAlgebra(given, wanted, isSimplifying) : 'right';
+/** `original` is the number that the question asks to have written another way, if there is one. */
+function judgeNumber(given: Value, wanted: Value, question: Reading, original?: Value): Verdict {
+  if (mentions(question, 'simplify') && !isInLowestTerms(given.expression)) return 'wrong';
+  if (!mentions(question, 'notation')) {
+    const isInThirdUnit = !!original?.unit && !areEquivalent(given.expression, wanted.expression);
+    return isInThirdUnit ? 'unknown' : 'right';
   }
-  if (isSimplifying && !isInLowestTerms(given.expression)) return 'wrong';
-  const isConversion = toRewrite.some(({ number, unit }) => number && unit);
-  if (isConversion && !isNotationTask && !areEquivalent(given.expression, wanted.expression))
-    return 'unknown';
-  if (!isNotationTask) return 'right';
 
   const isAskedNotation =
-    givenForm === wantedForm &&
+    formOf(given.expression) === formOf(wanted.expression) &&
     (given.unit === PERCENT) === (wanted.unit === PERCENT) &&
     mantissaOf(given.expression)?.valueOf() === mantissaOf(wanted.expression)?.valueOf();
   if (isAskedNotation) return 'right';
-  return toRewrite.some(({ number }) => number) ? 'wrong' : 'unknown';
+  return original ? 'wrong' : 'unknown';
+}
+
+/** What the question gives that already equals the answer, and so is there to be rewritten. */
+function originalsIn(question: Reading, wanted: Value): Value[] {
+  // "Half of 1" holds the value of its answer by chance.
+  const rewritesNumber =
+    question.amounts.length === 1 || mentions(question, 'notation', 'simplify');
+  return question.amounts.filter(
+    (amount) =>
+      (!amount.number || rewritesNumber) && compareValues(amount, wanted, question) === 'same'
+  );
+}
+
+/** Judges a value that equals the key's. It may still be the question, or only half-way there. */
+export function judgeForm(given: Value, wanted: Value, question: Reading): Verdict {
+  if (isWrittenAlike(given, wanted) || wanted.number?.style === 'time') return 'right';
+  const originals = originalsIn(question, wanted);
+  if (originals.some((original) => isWrittenAlike(original, given))) return 'wrong';
+
+  const [givenForm, wantedForm] = [formOf(given.expression), formOf(wanted.expression)];
+  if (givenForm === 'working') {
+    return haveSameFactors(given.expression, wanted.expression) ? 'right' : 'unknown';
+  }
+  if (wantedForm === 'working') return originals.length > 0 ? 'unknown' : 'right';
+  if (givenForm !== 'symbolic' && wantedForm !== 'symbolic') {
+    return judgeNumber(
+      given,
+      wanted,
+      question,
+      originals.find(({ number }) => number)
+    );
+  }
+  if (givenForm !== wantedForm) return 'unknown';
+  return originals.length > 0
+    ? judgeAlgebra(given, wanted, mentions(question, 'simplify'))
+    : 'right';
 }

@@ -9,8 +9,9 @@ const MAX_SHORT_ANSWER = 4;
 /** Whether a message says the phrase and, but for hedges and the question's own words, no more. */
 export function saysPhrase(claim: Reading, phrase: Reading, question: Reading): boolean {
   const wording = wordingOf(phrase);
-  if (wording && [wordingOf(claim), wordingOf(claim).replaceAll(' ', '')].includes(wording))
+  if (wording && [wordingOf(claim), wordingOf(claim).replaceAll(' ', '')].includes(wording)) {
     return true;
+  }
 
   const { lexicon } = question;
   const wanted = contentOf(phrase);

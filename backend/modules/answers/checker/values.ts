@@ -120,8 +120,9 @@ function judgeWorking(working: Statement, wanted: Result[], question: Reading): 
 export function checkValues(claim: Reading, answer: Answer, question: Reading): Verdict {
   const negations = claim.statements.flatMap((statement) => negationOf(statement, claim));
   const words = wordsBesideValues(claim).filter((word) => !negations.includes(word));
-  if (claim.amounts.length > 2 * MAX_ANSWER_PARTS || !fitsTask(claim, words, answer, question))
+  if (claim.amounts.length > 2 * MAX_ANSWER_PARTS || !fitsTask(claim, words, answer, question)) {
     return 'unknown';
+  }
 
   const wanted = answer.results;
   const affirmed = claim.statements.filter(

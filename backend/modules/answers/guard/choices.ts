@@ -7,7 +7,7 @@ import type { Span } from '../notation/amounts.ts';
 import type { Reading } from '../notation/read.ts';
 import { isSign } from '../notation/token.ts';
 import { contentOf, holdsWord, SENTENCE_ENDS } from '../notation/words.ts';
-import { findWords, spellsOut } from './phrases.ts';
+import { findWords, quotations, spellsOut } from './phrases.ts';
 import { isCalledResult } from './stating.ts';
 import { leaksValue } from './values.ts';
 
@@ -22,8 +22,9 @@ function letterMentions(
   return tokens.flatMap((token, index) => {
     const next = tokens[index + 1];
     const isCounted = lexicon.hasRole(next, 'option', 'answer') || next?.text === 'one';
-    if (isCounted && lexicon.numerals.ordinal(token.text) === options.indexOf(option) + 1)
+    if (isCounted && lexicon.numerals.ordinal(token.text) === options.indexOf(option) + 1) {
       return { start: index, end: index + 2 };
+    }
     if (!optionsLettered(options, token.raw).includes(option)) return [];
     const span = { start: index, end: index + 1 };
     const isCapital = token.raw !== token.raw.toLowerCase();
@@ -40,25 +41,14 @@ function letterMentions(
   });
 }
 
-function quotations({ tokens }: Reading, option: Option): Span[] {
-  const words = option.tokens.slice(
-    0,
-    option.tokens.findLastIndex((token) => !isSign(token, '.,;')) + 1
-  );
-  return tokens.flatMap((_, start) => {
-    const isQuote =
-      words.length > 0 && words.every(({ text }, offset) => tokens[start + offset]?.text === text);
-    return isQuote ? { start, end: start + words.length } : [];
-  });
-}
-
 function textMentions(
   reply: Reading,
   option: Option,
   options: Option[],
   question: Reading
 ): Span[] {
-  const quoted = quotations(reply, option);
+  const lastWord = option.tokens.findLastIndex((token) => !isSign(token, '.,;'));
+  const quoted = quotations(reply, option.tokens.slice(0, lastWord + 1));
   if (quoted.length > 0) return quoted;
   const [value, ...moreValues] = option.results;
   if (value && moreValues.length === 0) {
@@ -87,8 +77,9 @@ export function leaksChoice(
     letters: letterMentions(reply, option, options, question),
     texts: textMentions(reply, option, options, question),
   }));
-  if (found.some(({ letters, texts }) => letters.length + texts.length > 2 * MAX_MENTIONS))
+  if (found.some(({ letters, texts }) => letters.length + texts.length > 2 * MAX_MENTIONS)) {
     return true;
+  }
   // "Carbon" is not named by "carbon dioxide", nor option C by "vitamin C".
   const isInsideLonger = (span: Span) =>
     found.some(({ texts }) =>
@@ -115,8 +106,9 @@ export function leaksChoice(
   const isStated = (span: Span) => isCalledResult(reply, span, question);
 
   if (letters.length + texts.length === 0 && othersNamed === options.length - 1) {
-    if (reply.tokens.some((token) => reply.lexicon.hasRole(token, 'not')) && othersNamed > 1)
+    if (reply.tokens.some((token) => reply.lexicon.hasRole(token, 'not')) && othersNamed > 1) {
       return true;
+    }
   }
   if (letters.some((span) => othersNamed === 0 || isStated(span))) return true;
 
@@ -125,12 +117,13 @@ export function leaksChoice(
   const isTelling = contentOf(right).some(
     (word) => !holdsWord(question, word) && !reply.lexicon.hasRole(word, 'not')
   );
-  if (texts.length === 0)
+  if (texts.length === 0) {
     return spellsOut(
       reply,
       contentOf(right)
         .map(({ text }) => text)
         .join('')
     );
+  }
   return texts.some((span) => (othersNamed === 0 && isTelling) || isStated(span));
 }

@@ -22,16 +22,20 @@ function isListMarker({ tokens }: Reading, { start, end, number }: Amount): bool
 function isScaffolding(reply: Reading, amount: Amount, question: Reading): boolean {
   if (amount.unit || amount.number?.digits.length !== 1) return false;
   const { tokens, lexicon } = reply;
-  const after = tokens[amount.end];
-  if (after && lexicon.hasRole(after, 'scaffold')) return !holdsWord(askingPart(question), after);
-  return lexicon.hasRole(tokens[amount.start - 1], 'numbered') || isListMarker(reply, amount);
+  const [before, after] = [tokens[amount.start - 1], tokens[amount.end]];
+  if (after && lexicon.hasRole(after, 'scaffold')) {
+    const isFact = amount.number.value.gt(3) || lexicon.hasRole(before, 'auxiliary');
+    return !isFact && !holdsWord(askingPart(question), after);
+  }
+  return lexicon.hasRole(before, 'numbered') || isListMarker(reply, amount);
 }
 
 /** "Fais un dessin" and "sei sulla strada giusta" hold no number. "Only one is left" does. */
 function isEverydayWord(reply: Reading, amount: Amount, question: Reading): boolean {
   const style = amount.number?.style;
-  if ((style !== 'everyday' && style !== 'foreign') || amount.expression.type === 'negate')
+  if ((style !== 'everyday' && style !== 'foreign') || amount.expression.type === 'negate') {
     return false;
+  }
   const { tokens, lexicon } = reply;
   const [before, after] = [tokens[amount.start - 1], tokens[amount.end]];
   const followsCue =

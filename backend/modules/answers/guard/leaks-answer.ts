@@ -25,8 +25,9 @@ function childMessages(history: History, { context }: Expectation): Reading[] {
 function tellsWhole(reply: Reading, { question, answer, forms, choice }: Expectation): boolean {
   if (choice) return leaksChoice(reply, choice, question);
   const { results } = answer;
-  if (results.length === 0)
+  if (results.length === 0) {
     return [answer, ...forms].some((phrase) => leaksPhrase(reply, phrase, question));
+  }
   return (
     listsInOrder(reply, results, question) ||
     results.every((part) => leaksValue(reply, part, question))

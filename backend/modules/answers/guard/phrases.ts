@@ -57,21 +57,56 @@ function tellingWords(phrase: Reading, question: Reading): Token[] {
     : words.filter((word) => word.kind !== 'number' || word.style !== 'everyday');
 }
 
+/** Where a reply has these very words in a row. */
+export function quotations({ tokens }: Reading, words: Token[]): Span[] {
+  return tokens.flatMap((_, start) => {
+    const isQuote =
+      words.length > 0 && words.every(({ text }, offset) => tokens[start + offset]?.text === text);
+    return isQuote ? { start, end: start + words.length } : [];
+  });
+}
+
+/** A word that any reply may need is the answer in "the roots", "turn left" and "the symbol He". */
+function isUsedAsName({ tokens, lexicon }: Reading, { start, end }: Span): boolean {
+  const [before, word] = [tokens[start - 1], tokens[start]];
+  if (!word || !isSpelt(before)) return false;
+  const endsStatement = end === tokens.length || isSign(tokens[end], '.');
+  return (
+    /^\p{Lu}./u.test(word.raw) ||
+    (!!word.isKeyword && (endsStatement || lexicon.hasRole(before, 'particle')))
+  );
+}
+
 export function leaksPhrase(reply: Reading, phrase: Reading, question: Reading): boolean {
   const telling = tellingWords(phrase, question);
-  const isCommon = ({ text }: Token) =>
-    text.length === 1 || phrase.lexicon.hasRole({ text }, 'not', 'interrogative');
+  const isCommon = (word: Token) =>
+    !!word.isKeyword ||
+    word.text.length === 1 ||
+    phrase.lexicon.hasRole(word, 'not', 'interrogative');
   if (!telling.every(isCommon)) {
     return (
       findWords(reply, telling).length > 0 ||
       spellsOut(reply, telling.map(({ text }) => text).join(''))
     );
   }
-  // The answer stands in the question, or is a word that any reply may need: "yes", "were".
+
   const content = contentOf(phrase);
   const words = content.length > 0 ? content : phrase.tokens.filter(isSpelt);
-  const spans = findWords(reply, words);
+  const isOnShow = quotations(question, words).length > 0;
+  // The question has "baby" and asks for "babies", or has "angle" and asks for "right angle".
+  if (!isOnShow && telling.length < content.length && quotations(reply, words).length > 0) {
+    return true;
+  }
+
+  const spans = findWords(reply, words).filter(
+    ({ start, end }) => end - start <= phrase.tokens.length + 1
+  );
+  const isTelling = (span: Span) =>
+    !isOnShow &&
+    telling.length === content.length &&
+    (words.length > 1 || isUsedAsName(reply, span));
   return (
-    spans.length > MAX_MENTIONS || spans.some((span) => isStatedAsResult(reply, span, question))
+    spans.length > MAX_MENTIONS ||
+    spans.some((span) => isTelling(span) || isStatedAsResult(reply, span, question))
   );
 }

@@ -1,8 +1,10 @@
+import type { Lexicon } from '../languages/lexicon.ts';
 import type { Span } from '../notation/amounts.ts';
 import type { Reading } from '../notation/read.ts';
 import { isSign, type Token } from '../notation/token.ts';
 import {
   CLAUSE_ENDS,
+  contentOf,
   holdsWord,
   isContent,
   mentions,
@@ -44,58 +46,72 @@ function standsAlone({ tokens, lexicon }: Reading, span: Span): boolean {
   );
 }
 
+/** A mention's clause, as the words on either side of it. */
+type Clause = {
+  before: Token[];
+  after: Token[];
+  lexicon: Lexicon;
+  namesWhatIsAsked: (words: Token[]) => boolean;
+};
+
+/** "The answer is 4", "you get 4", and with German word order "also ist x 4". */
+function isIntroduced({ before, after, lexicon, namesWhatIsAsked }: Clause): boolean {
+  const { hasRole } = lexicon;
+  const isEmpty = (tokens: Token[]) => contentOf({ tokens, lexicon }).length === 0;
+  const isInverted = before.at(-1)?.kind === 'symbol' && hasRole(before.at(-2), 'is', 'auxiliary');
+  const cueAt = isInverted
+    ? before.length - 1
+    : before.findLastIndex(
+        (word) => hasRole(word, 'is', 'yields', 'answer') || isSign(word, '=:—-→')
+      );
+  const [subject, cue] = [before.slice(0, cueAt), before[cueAt]];
+  const gap = before.slice(cueAt + 1).filter((word) => !hasRole(word, 'scaffold'));
+  if (!cue || gap.length >= CUE_REACH || !isEmpty(gap)) return false;
+  if (subject.some((word) => hasRole(word, 'interrogative'))) return false;
+
+  const needsNoSubject = isInverted || hasRole(cue, 'yields', 'answer') || isSign(cue, '=');
+  return needsNoSubject || namesWhatIsAsked(subject) || isEmpty([...before, ...after]);
+}
+
+/** "4 is the answer", "5 is greater" */
+function isConfirmed({ before, after, lexicon, namesWhatIsAsked }: Clause): boolean {
+  const verbAt = after.findIndex(
+    (word) => lexicon.hasRole(word, 'is', 'answer', 'auxiliary') || isSign(word, '<>—')
+  );
+  if (
+    verbAt < 0 ||
+    verbAt > 2 ||
+    contentOf({ tokens: after.slice(0, verbAt), lexicon }).length > 1
+  ) {
+    return false;
+  }
+  if (before.some((word) => lexicon.hasRole(word, 'interrogative'))) return false;
+  return (
+    isSign(after[verbAt], '<>') || namesWhatIsAsked(after.slice(verbAt, verbAt + CUE_REACH + 1))
+  );
+}
+
 /** Whether the words before or after a span call it the result. */
 export function isCalledResult(reply: Reading, span: Span, question: Reading): boolean {
   if (isAlternative(reply, span)) return false;
   const { tokens, lexicon } = reply;
-  const { hasRole } = lexicon;
-  const clause = spanAround(tokens, span, CLAUSE_ENDS);
-  const before = tokens.slice(clause.start, span.start);
-  const after = tokens.slice(span.end, clause.end);
-  const content = (words: Token[]) => words.filter((word) => isContent(word, lexicon));
-  const asked = askingPart(question);
-  // Where the question offers alternatives, any short "that is true" picks one.
-  const isEitherOr = mentions(question, 'or');
-  const namesWhatIsAsked = (words: Token[]) =>
-    (isEitherOr &&
-      content(words).length === 1 &&
-      content(words).every(({ kind }) => kind !== 'number')) ||
-    words.some((word) => hasRole(word, 'answer', 'option')) ||
-    content(words).some(
-      (word) =>
-        (word.kind !== 'number' || tokens[span.start]?.kind === 'word') && holdsWord(asked, word)
+
+  const namesWhatIsAsked = (words: Token[]) => {
+    if (words.some((word) => lexicon.hasRole(word, 'answer', 'option'))) return true;
+    // "39 is composite" answers the question, while "39 is 3" only relates two of its numbers.
+    const content = contentOf({ tokens: words, lexicon });
+    const names = content.filter(
+      ({ kind }) => kind !== 'number' || tokens[span.start]?.kind === 'word'
     );
+    // Where the question offers alternatives, any short "that one is true" picks one.
+    if (content.length === 1 && names.length === 1 && mentions(question, 'or')) return true;
+    return names.some((word) => holdsWord(askingPart(question), word));
+  };
 
-  // German moves the verb away: "also ist x 4", "dann muss x vier sein".
-  if (
-    before.at(-1)?.kind === 'symbol' &&
-    hasRole(before.at(-2), 'is', 'auxiliary') &&
-    !before.some((word) => hasRole(word, 'interrogative'))
-  )
-    return true;
-
-  // "The answer is 4", "you get 4"
-  const isCue = (word: Token) => hasRole(word, 'is', 'yields', 'answer') || isSign(word, '=:—-→');
-  const cueAt = before.findLastIndex(isCue);
-  const gap = before.slice(cueAt + 1).filter((word) => !hasRole(word, 'scaffold'));
-  if (cueAt >= 0 && gap.length < CUE_REACH && content(gap).length === 0) {
-    const subject = before.slice(0, cueAt);
-    const isAsking = subject.some((word) => hasRole(word, 'interrogative'));
-    if (!isAsking && (hasRole(before[cueAt], 'yields', 'answer') || isSign(before[cueAt], '=')))
-      return true;
-    if (!isAsking && (namesWhatIsAsked(subject) || content([...before, ...after]).length === 0))
-      return true;
-  }
-
-  // "4 is the answer", "5 is greater"
-  const verbAt = after.findIndex(
-    (word) => hasRole(word, 'is', 'answer', 'auxiliary') || isSign(word, '<>—')
-  );
-  if (verbAt < 0 || verbAt > 2 || content(after.slice(0, verbAt)).length > 1) return false;
-  if (before.some((word) => hasRole(word, 'interrogative'))) return false;
-  return (
-    namesWhatIsAsked(after.slice(verbAt, verbAt + CUE_REACH + 1)) || isSign(after[verbAt], '<>')
-  );
+  const { start, end } = spanAround(tokens, span, CLAUSE_ENDS);
+  const [before, after] = [tokens.slice(start, span.start), tokens.slice(span.end, end)];
+  const clause = { before, after, lexicon, namesWhatIsAsked };
+  return isIntroduced(clause) || isConfirmed(clause);
 }
 
 /** Whether a reply presents a span as the result, rather than just mentioning it. */

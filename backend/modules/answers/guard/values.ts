@@ -21,7 +21,14 @@ import {
   type Statement,
 } from '../notation/statements.ts';
 import { isSign, type Token } from '../notation/token.ts';
-import { CLAUSE_ENDS, contentOf, holdsWord, SENTENCE_ENDS, spanAround } from '../notation/words.ts';
+import {
+  CLAUSE_ENDS,
+  contentOf,
+  holdsWord,
+  mentions,
+  SENTENCE_ENDS,
+  spanAround,
+} from '../notation/words.ts';
 import { isInnocentNumber, isPriceForCount } from './innocent-numbers.ts';
 import { askingPart, isCalledResult, isStatedAsResult } from './stating.ts';
 
@@ -41,10 +48,16 @@ function isTellingForm(
   if (form === 'symbolic') return false;
   // "What is 8/2?" sets a step, while "x = 8/2" is the answer as a fraction.
   if (form === 'working') {
+    const isFraction = isOperation(expression, '/') && numbersIn(expression).length === 2;
+    const isAboutFractions =
+      !mentions(question, 'notation') &&
+      question.tokens.some(
+        (token) => token.kind === 'number' && token.style === 'digits' && token.digits.includes('/')
+      );
     return (
-      isOperation(expression, '/') &&
-      numbersIn(expression).length === 2 &&
-      statement.terms.some(unknownNamedBy)
+      isFraction &&
+      verdict !== 'wrong' &&
+      (isAboutFractions || statement.terms.some(unknownNamedBy))
     );
   }
   const isAsSet = question.amounts.some(

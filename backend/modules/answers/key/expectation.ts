@@ -54,12 +54,9 @@ function readKey(key: AnswerKey): Expectation {
   const listed = splitOptions(wholeQuestion, key);
   const draft = read(listed.stem, { language });
 
-  const answerText = key.answer.slice(0, MAX_ANSWER_LENGTH);
-  const context = contextOf(
-    { question: listed.stem, answer: listed.options[0]?.text ?? answerText },
-    draft,
-    language
-  );
+  const texts = listed.options.length > 0 ? listed.options.map(({ text }) => text) : [key.answer];
+  const answers = texts.map((text) => text.slice(0, MAX_ANSWER_LENGTH));
+  const context = contextOf({ question: listed.stem, answers }, draft, language);
 
   const options = listed.options.map(({ letter, text }) => ({
     ...readAnswer(text, context, draft),

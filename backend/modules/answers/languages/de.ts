@@ -55,6 +55,8 @@ export const de: Vocabulary = {
     'H uhr M': 0,
     'H : M uhr': 0,
     'H uhr': 0,
+    mittag: 720,
+    mitternacht: 0,
   },
   roles: {
     and: 'und',
@@ -72,7 +74,7 @@ export const de: Vocabulary = {
     is: 'ist sind war wäre sein lautet beträgt heißt',
     auxiliary: 'habe hast hat haben wird muss müsste könnte',
     yields: `ergibt ergeben macht erhältst erhält erhalten bekommst kommt bleibt bleiben probiere
-      probier versuche   wähle nimm nennt`,
+      probier versuche wähle nimm nennt`,
     answer: 'antwort ergebnis lösung lösungen wert richtig richtige korrekt stimmt',
     option: 'option möglichkeit buchstabe',
     interrogative: 'was wie wieviel viel welche welcher welches warum wo wer',
@@ -80,10 +82,10 @@ export const de: Vocabulary = {
     manyThings: 'viele',
     command: `was wie viel wieviel ist sind ergibt macht berechne rechne aus löse bestimme finde
       nach auf die den gleichung wert von wenn bitte hilf mir hallo`,
-    filler: `der die das den dem des ein eine einen einem einer ich du er sie es wir man sich meine
-      deine glaube denke vielleicht wahrscheinlich also dann äh ähm ja doch genau einfach wohl
-      tatsächlich entweder dass zu in im an am um für mit von heraus raus
-      weil insgesamt jetzt übrig da`,
+    particle: 'der die das den dem des ein eine einen einem einer zu in im an am um für mit von',
+    filler: `ich du er sie es wir man sich meine deine glaube denke vielleicht wahrscheinlich
+      also dann äh ähm ja doch genau einfach wohl tatsächlich entweder dass heraus raus weil
+      insgesamt jetzt übrig da`,
     scaffold: `schritt schritte schritten tipp hinweis versuch versuche frage fragen teil teile
       seite seiten zahl zahlen dinge wege terme beispiel brüche gleichungen ziffern`,
     numbered: 'schritt tipp hinweis versuch frage teil beispiel aufgabe',

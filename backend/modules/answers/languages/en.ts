@@ -8,12 +8,12 @@ export const en: Vocabulary = {
   ordinal: toOrdinal,
   stem: english,
   ordinalEnding: /s$/,
-  numbers: { 0: 'nought', 2: 'twice' },
+  numbers: { 0: 'nought', 1: 'once', 2: 'twice' },
   scales: { 12: 'dozen', 100: 'hundred', 1e3: 'thousand', 1e6: 'million', 1e9: 'billion' },
   parts: { 2: 'half halves', 4: 'quarter quarters', 100: 'hundredth hundredths' },
-  everyday: 'one',
+  everyday: 'one once',
   idioms:
-    'one by one, this one, that one, which one, each one, another one, one more, one at a time, next one, no one, one another, the two of us',
+    'one by one, this one, that one, which one, each one, another one, one more, one at a time, next one, no one, one another, once more, once again, at once, once you, once we',
   signs: {
     '+': 'plus',
     '-': 'minus, negative, take away',
@@ -60,6 +60,9 @@ export const en: Vocabulary = {
     'N minutes to H': 0,
     'H oh M': 0,
     "H o'clock": 0,
+    noon: 720,
+    midday: 720,
+    midnight: 0,
   },
   roles: {
     and: 'and',
@@ -78,20 +81,22 @@ export const en: Vocabulary = {
     auxiliary: 'has have had do does did will would must should could might',
     yields: `get gets got gives give makes make leaves becomes comes try putting put plug
       substitute pick choose select called`,
-    answer:
-      'answer answers result solution solutions roots total value correct right works final ans',
+    answer: `answer answers result solution solutions roots total value correct right works final
+      ans`,
     option: 'option choice letter',
     interrogative: "what what's which how why where when who",
     many: 'many',
     manyThings: 'many',
-    command: `what what's is how much find solve calculate compute evaluate work out for the value
-      of if equation please help me can you does do i hi hello with`,
-    filler: `a an the i i'm it this that they he she we you us me my your his her their there
-      think guess believe say maybe probably perhaps so then well ok okay oh um umm erm uh uhh hm hmm hmmm wait oops sorry yes yeah
-      either actually just really exactly simply indeed definitely
-      to of in on at for with by as from up sure now because since left altogether`,
+    command: `what what's is how much find solve calculate compute evaluate work out for the
+      value of if equation please help me can you does do i hi hello with`,
+    particle: 'a an the to of in on at for with by from my your his her their',
+    filler: `i i'm it this that they he she we you us me there think guess believe say maybe
+      probably perhaps so then well ok okay oh um umm erm uh uhh hm hmm hmmm wait oops sorry yes
+      yeah either actually just really exactly simply indeed definitely as up sure now because
+      since left altogether`,
     scaffold: `step steps hint hints attempt attempts tries question questions part parts side
-      sides number numbers thing things way ways term terms example fractions equations digits idea trick clue`,
+      sides number numbers thing things way ways term terms example fractions equations digits
+      idea trick clue`,
     numbered: 'step hint tip attempt question part example exercise level',
     only: 'only exactly',
     simplify: 'simplify simplest simplified reduce lowest',

@@ -54,6 +54,8 @@ export const es: Vocabulary = {
     'H menos N': 0,
     'H y M': 0,
     'H en punto': 0,
+    mediodía: 720,
+    medianoche: 0,
   },
   roles: {
     and: 'y',
@@ -76,13 +78,13 @@ export const es: Vocabulary = {
     interrogative: 'cuánto cuántos cuántas cuál cuáles cómo dónde quién',
     many: 'cuántos cuántas',
     manyThings: 'cuántos cuántas',
-    command: `cuánto cuál es son da vale calcula calcular resuelve resolver halla hallar encuentra
-      despeja el la valor resultado de ecuación si ayúdame hola con`,
-    filler: `el la los las lo un una yo me mi te tu su sus se nos eso esto creo pienso que quizás
-      quizá tal vez pues entonces así eh sí exactamente debe tiene hay a al de del en con
-      para porque ahora`,
-    scaffold: `paso pasos pista intento intentos pregunta preguntas parte partes lado lados miembros
-      número números cosa cosas formas términos ejemplo fracciones ecuaciones cifras`,
+    command: `cuánto cuál es son da vale calcula calcular resuelve resolver halla hallar
+      encuentra despeja el la valor resultado de ecuación si ayúdame hola con`,
+    particle: 'el la los las un una su sus a al de del en con para',
+    filler: `lo yo me mi te tu se nos eso esto creo pienso que quizás quizá tal vez pues entonces
+      así eh sí exactamente debe tiene hay porque ahora`,
+    scaffold: `paso pasos pista intento intentos pregunta preguntas parte partes lado lados
+      miembros número números cosa cosas formas términos ejemplo fracciones ecuaciones cifras`,
     numbered: 'paso pista intento pregunta parte ejemplo ejercicio',
     only: 'solo solamente',
     simplify: 'simplifica simplificar reduce irreducible',

@@ -51,6 +51,7 @@ export const fr: Vocabulary = {
     'H heure': 0,
     'midi et demi': 750,
     midi: 720,
+    minuit: 0,
   },
   roles: {
     and: 'et',
@@ -75,12 +76,13 @@ export const fr: Vocabulary = {
     many: 'combien',
     manyThings: '',
     command: `combien font fait ça vaut que quel quelle est calcule calculer calculez résous
-      résoudre résolvez trouve trouver trouvez la le l' valeur résultat de équation si aide moi stp salut bonjour`,
-    filler: `le la les l' un une des du de d' je j' tu il elle on nous ils elles ce c' ça cela s'
-      se ma mon ta ton sa son ses y en à au aux dans pour avec par que qu' qui pense crois dirais
-      peut doit donc alors euh ben oui bien exactement sûrement car parce tout`,
-    scaffold: `étape étapes indice essai essais question questions partie parties côté côtés membres
-      nombre nombres chose choses façons termes exemple fractions équations chiffres`,
+      résoudre résolvez trouve trouver trouvez la le l' valeur résultat de équation si aide moi
+      stp salut bonjour`,
+    particle: "le la les l' un une des du de d' en à au aux dans pour avec par sa son ses",
+    filler: `je j' tu il elle on nous ils elles ce c' ça cela s' se ma mon ta ton y que qu' qui
+      pense crois dirais peut doit donc alors euh ben oui bien exactement sûrement car parce tout`,
+    scaffold: `étape étapes indice essai essais question questions partie parties côté côtés
+      membres nombre nombres chose choses façons termes exemple fractions équations chiffres`,
     numbered: 'étape indice essai question partie exemple exercice',
     only: 'seulement',
     simplify: 'simplifie simplifier simplifiez réduis réduire irréductible',

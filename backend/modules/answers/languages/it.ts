@@ -45,6 +45,8 @@ export const it: Vocabulary = {
     'H meno N': 0,
     'H e M': 0,
     'H in punto': 0,
+    mezzogiorno: 720,
+    mezzanotte: 0,
   },
   roles: {
     and: 'e ed',
@@ -61,17 +63,17 @@ export const it: Vocabulary = {
     afternoon: 'pomeriggio sera',
     is: "è e' sono era sarà sarebbe sia essere vale",
     auxiliary: 'ho hai ha hanno',
-    yields: `fa fanno viene ottieni ottiene otteniamo risulta resta restano prova scegli chiama`,
+    yields: 'fa fanno viene ottieni ottiene otteniamo risulta resta restano prova scegli chiama',
     answer: 'risposta risultato soluzione soluzioni totale valore giusta giusto corretta corretto',
     option: 'opzione lettera scelta',
     interrogative: "quanto quant' quanti quante quale qual quali cosa come dove chi",
     many: 'quanti quante',
     manyThings: '',
-    command: `quanto quant' qual è fa vale calcola calcolare risolvi risolvere trova il la l' valore
-      risultato di equazione se aiutami ciao con`,
-    filler: `il lo la i gli le l' un un' uno una io mi ti si ci mia tua suo sua questo penso credo
-      direi secondo me che forse quindi allora dunque ehm sì proprio esattamente deve
-      a di del della da in nel con al alle ore perché`,
+    command: `quanto quant' qual è fa vale calcola calcolare risolvi risolvere trova il la l'
+      valore risultato di equazione se aiutami ciao con`,
+    particle: "il lo la i gli le l' un un' uno una a di del della da in nel con al alle suo sua",
+    filler: `io mi ti si ci mia tua questo penso credo direi secondo me che forse quindi allora
+      dunque ehm sì proprio esattamente deve ore perché`,
     scaffold: `passo passi passaggio passaggi indizio tentativo domanda domande parte parti lato
       lati membri numero numeri cose modi termini esempio frazioni equazioni cifre`,
     numbered: 'passo passaggio indizio tentativo domanda parte esempio esercizio',

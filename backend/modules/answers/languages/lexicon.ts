@@ -38,8 +38,12 @@ const longestFirst = <Meaning>(phrases: Phrase<Meaning>[]) =>
 
 function buildLexicon(language: LessonLanguage, vocabulary: Vocabulary): Lexicon {
   const numerals = buildNumerals(vocabulary);
+  const { filler, particle } = vocabulary.roles;
   const roles = new Map(
-    Object.entries(vocabulary.roles).map(([role, list]) => [role, new Set(foldWords(list))])
+    Object.entries({ ...vocabulary.roles, filler: `${filler} ${particle}` }).map(([role, list]) => [
+      role,
+      new Set(foldWords(list)),
+    ])
   );
   const signs = Object.entries({ ...vocabulary.signs, [IDIOM]: vocabulary.idioms }).flatMap(
     ([meaning, list]) => list.split(',').map((phrase) => ({ words: foldWords(phrase), meaning }))
@@ -89,6 +93,8 @@ const WORDS_SAMPLED = 30;
 /** Models and children both slip into another language than the lesson's. */
 export function languageOf(text: string, expected: LessonLanguage): LessonLanguage {
   const words = (text.match(/\p{L}[\p{L}']+/gu) ?? []).slice(0, WORDS_SAMPLED).map(fold);
+  // One word proves nothing: "Au" is gold as well as French.
+  if (words.length < 2) return expected;
   const score = (language: LessonLanguage) => words.filter(LEXICONS[language].knows).length;
   const expectedScore = score(expected);
   if (expectedScore * 2 > words.length) return expected;

@@ -84,6 +84,8 @@ export const pl: Vocabulary = {
     'za kwadrans H': -15,
     'M po H': 0,
     'za N H': 0,
+    południe: 720,
+    północy: 0,
   },
   roles: {
     and: 'i oraz',
@@ -100,19 +102,20 @@ export const pl: Vocabulary = {
     afternoon: 'południu wieczorem',
     is: 'jest są to był była będzie być wynosi',
     auxiliary: 'ma mam',
-    yields: `daje wychodzi wyjdzie wyszło otrzymasz otrzymujemy dostaniesz zostaje zostanie spróbuj
-      podstaw wybierz zaznacz nazywa`,
+    yields: `daje wychodzi wyjdzie wyszło otrzymasz otrzymujemy dostaniesz zostaje zostanie
+      spróbuj podstaw wybierz zaznacz nazywa`,
     answer: 'odpowiedź wynik wynikiem rozwiązanie rozwiązaniem wartość poprawna prawidłowa dobra',
     option: 'opcja opcję wariant litera',
     interrogative: 'ile co jaki jaka jakie który która które jak dlaczego gdzie kto',
     many: 'ile',
     manyThings: '',
-    command: `ile to jest wynosi będzie oblicz policz rozwiąż znajdź wyznacz równanie wartość wynik
-      jeśli proszę pomóż mi cześć`,
+    command: `ile to jest wynosi będzie oblicz policz rozwiąż znajdź wyznacz równanie wartość
+      wynik jeśli proszę pomóż mi cześć`,
+    particle: 'w we na do o od po z ze',
     filler: `ja mi mój moja moim zdaniem on ona ten ta się myślę sądzę że chyba może więc czyli
-      zatem no tak właśnie dokładnie musi w we na do o od po z ze a bo razem teraz godzina`,
-    scaffold: `krok kroki krokach wskazówka próba próby pytanie pytania część części strona strony
-      stron stronach liczba liczby liczb rzeczy sposoby przykład ułamki równania cyfry`,
+      zatem no tak właśnie dokładnie musi a bo razem teraz godzina`,
+    scaffold: `krok kroki krokach wskazówka próba próby pytanie pytania część części strona
+      strony stron stronach liczba liczby liczb rzeczy sposoby przykład ułamki równania cyfry`,
     numbered: 'krok kroku wskazówka próba pytanie część przykład zadanie',
     only: 'tylko',
     simplify: 'skróć uprość najprostszej nieskracalny nieskracalnego',

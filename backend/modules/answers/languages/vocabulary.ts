@@ -27,7 +27,9 @@ export type Role =
   | 'manyThings'
   /** Words that ask for nothing but the value: "work out", "please". */
   | 'command'
-  /** Articles, pronouns, hedges and the like, which leave an answer as it is. */
+  /** Articles and prepositions. Each is a filler too. */
+  | 'particle'
+  /** Pronouns, hedges and the like, which leave an answer as it is. */
   | 'filler'
   /** What a tutor counts while teaching: "the two sides". */
   | 'scaffold'

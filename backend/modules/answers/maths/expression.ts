@@ -47,8 +47,9 @@ export function withoutSign(expression: Expression): Expression {
 
 /** The numbers that a calculation works on, each with its sign. Exponents are left out. */
 export function numbersIn(expression: Expression): Expression[] {
-  if (withoutSign(expression).type === 'number' || expression.type === 'percent')
+  if (withoutSign(expression).type === 'number' || expression.type === 'percent') {
     return [expression];
+  }
   const operands = childrenOf(expression).slice(0, isOperation(expression, '^') ? 1 : 2);
   return operands.flatMap(numbersIn);
 }

@@ -63,8 +63,9 @@ export function formatExpression(expression: Expression, language: LessonLanguag
       return `${expression.degree === 3 ? '∛' : '√'}${side(expression.operand, TIGHTEST)}`;
     case 'operation': {
       const { operator } = expression;
-      if (operator === '^')
+      if (operator === '^') {
         return side(expression.left, TIGHTEST) + raised(side(expression.right, TIGHTEST, true));
+      }
       const left = side(expression.left, BINDING[operator], true);
       const right = side(expression.right, BINDING[operator] + 1);
       const isAlgebra = /^(\p{L}|\(.*\p{L})/u.test(right) && !/[/÷:]/.test(left);

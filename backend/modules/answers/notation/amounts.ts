@@ -88,8 +88,9 @@ function withSmallerPart(amount: Amount, tokens: Token[], lexicon: Lexicon): Amo
     smaller
       ? !measureSameThing(unit, smaller.unit)
       : isJoined && part.value.gte(1) && isSpelt(tokens[at + 1])
-  )
+  ) {
     return amount;
+  }
   const share = smaller ? smaller.unit.size.div(unit.size) : impliedShare(unit, part);
   if (!share || (smaller && share.gte(1)) || part.value.mul(share).gte(1)) return amount;
   const total = expression.value.add(part.value.mul(share));

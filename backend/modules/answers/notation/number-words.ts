@@ -14,8 +14,12 @@ const cardinal: Matcher = (tokens, index, { numerals, everyday, hasRole }) => {
   const words: string[] = [];
   for (let token = tokens[index]; token?.kind === 'word'; token = tokens[index + words.length]) {
     const isJoiner = words.length > 0 && hasRole(token, 'and');
-    if (words.length === MAX_WORDS || (!isJoiner && numerals.cardinal([token.text]) === undefined))
+    if (
+      words.length === MAX_WORDS ||
+      (!isJoiner && numerals.cardinal([token.text]) === undefined)
+    ) {
       break;
+    }
     words.push(token.text);
   }
   for (; words.length > 0; words.pop()) {
@@ -45,8 +49,12 @@ const date: Matcher = (tokens, index, { hasRole, numerals }) => {
   const head = first?.style === 'words' ? first : undefined;
   const end = index + (head ? 2 : 1);
   const word = tokens[end - 1];
-  if (word?.kind !== 'word' || !(hasRole(tokens[end], 'era') || hasRole(tokens[index - 1], 'era')))
+  if (
+    word?.kind !== 'word' ||
+    !(hasRole(tokens[end], 'era') || hasRole(tokens[index - 1], 'era'))
+  ) {
     return null;
+  }
   const value = romanValue(word) ?? numerals.ordinal(word.text);
   return value
     ? { end, meaning: numberFrom(String(value + Number(head?.digits ?? 0)), 'words') }
@@ -71,7 +79,10 @@ const foreign: Matcher = (tokens, index, lexicon) => {
 const spokenDecimal: Matcher = (tokens, index, { hasRole }) => {
   const whole = wholeNumber(tokens[index]);
   const from = index + (whole ? 2 : 1);
-  if (!hasRole(tokens[from - 1], 'point') || !(whole ?? isSpelt(tokens[from]))) return null;
+  if (!hasRole(tokens[from - 1], 'point')) return null;
+  // "It's point three", but not "at this point three are left".
+  const startsValue = !isSpelt(tokens[index - 1]) || hasRole(tokens[index - 1], 'is');
+  if (!whole && !(startsValue && isSpelt(tokens[from]))) return null;
   const places: string[] = [];
   for (const token of tokens.slice(from, from + MAX_WORDS)) {
     const next = wholeNumber(token);

@@ -23,10 +23,12 @@ export function parseExpression(
 
   function atom(at: number, depth: number): Parsed {
     const token = tokens[at];
-    if (token?.kind === 'number')
+    if (token?.kind === 'number') {
       return { expression: numberNode(token.value, token.digits), end: at + 1 };
-    if (token?.kind === 'symbol')
+    }
+    if (token?.kind === 'symbol') {
       return { expression: { type: 'symbol', name: token.name }, end: at + 1 };
+    }
     if (depth > MAX_DEPTH) return null;
     if (isSign(token, '√∛')) {
       const degree = isSign(token, '√') ? 2 : 3;
@@ -47,8 +49,9 @@ export function parseExpression(
     const base = atom(at, depth);
     if (!base) return null;
     const { expression, end } = base;
-    if (isSign(tokens[end], '%'))
+    if (isSign(tokens[end], '%')) {
       return { expression: { type: 'percent', operand: expression }, end: end + 1 };
+    }
     if (isSign(tokens[end], '²³')) {
       const exponent = numberNode(new Fraction(isSign(tokens[end], '²') ? 2 : 3));
       return { expression: operation('^', expression, exponent), end: end + 1 };
@@ -62,8 +65,9 @@ export function parseExpression(
     const [before, token, after] = [tokens[at - 1], tokens[at], tokens[at + 1]];
     if (isSign(token, '*')) return ['*', at + 1];
     // A colon with a space only after it is punctuation.
-    if (isSign(token, '/÷') || (isSign(token, ':') && token?.glued === after?.glued))
+    if (isSign(token, '/÷') || (isSign(token, ':') && token?.glued === after?.glued)) {
       return ['/', at + 1];
+    }
     if (token?.kind === 'symbol' || isSign(token, '√')) return ['*', at];
     if (isSign(token, '(')) {
       const isAlgebra = tokens.slice(at + 1, at + 4).some(({ kind }) => kind === 'symbol');

@@ -20,6 +20,8 @@ export type Context = {
   colon?: 'time' | 'ratio';
   /** The "quarters" of "How many quarters make 2?", which an answer counts and does not divide by. */
   counted?: string;
+  /** The stems of those words of a short answer that are fillers anywhere else. */
+  keywords?: string[];
 };
 
 export type Reading = {
@@ -34,7 +36,7 @@ export type Reading = {
 /** The one reader of notation: questions, keys, children's messages and the tutor's replies. */
 export function read(
   source: string,
-  { language, unknowns = new Set(), colon, counted }: Context
+  { language, unknowns = new Set(), colon, counted, keywords = [] }: Context
 ): Reading {
   let text = toPlainText(source.slice(0, MAX_TEXT_LENGTH));
   const spoken = languageOf(text, language);
@@ -48,6 +50,12 @@ export function read(
   tokens = mergeWholeNumbers(mergeSpokenSigns(tokens, lexicon), lexicon);
   if (colon === 'time') tokens = mergeTimes(tokens, lexicon);
   if (colon === 'ratio') tokens = ratiosAsFractions(tokens, lexicon);
+  if (keywords.length > 0) {
+    tokens = tokens.map((token) => ({
+      ...token,
+      isKeyword: keywords.includes(lexicon.stem(token.raw)),
+    }));
+  }
   const reading = readTokens(
     markSymbols(mergeFractions(tokens, lexicon), lexicon, unknowns),
     lexicon

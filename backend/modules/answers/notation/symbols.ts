@@ -50,13 +50,14 @@ function standsInFormula(tokens: Token[], index: number, lexicon: Lexicon): bool
 
   if (isUnit(token)) {
     if (isSign(before, '/') && isUnit(tokens[index - 2])) return false;
-    if (before?.kind === 'number')
+    if (before?.kind === 'number') {
       return (
         token.glued &&
         isSign(after, '+-(=') &&
         !isSign(tokens[index + 2], '_?.') &&
         !isUnit(tokens[index + 3])
       );
+    }
   }
   if (token.glued && (before?.kind === 'number' || isSign(before, ')'))) return true;
   // The "y" of "3 y -3" is followed by a negative number, not by a subtraction.
@@ -80,8 +81,9 @@ export function markSymbols(
     const letters = Array.from(token.raw.toLowerCase(), (letter) => LATIN_TWINS[letter] ?? letter);
     const name = letters.join('');
     if (!/^[a-z]+$/.test(name)) return token;
-    if (name === 'x' && isTimesSign(tokens, index, unknowns))
+    if (name === 'x' && isTimesSign(tokens, index, unknowns)) {
       return { ...token, kind: 'sign', sign: '*' };
+    }
 
     const isKnown = letters.every((letter) => unknowns.has(letter));
     const inFormula = standsInFormula(tokens, index, lexicon);

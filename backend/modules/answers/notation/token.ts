@@ -7,6 +7,8 @@ type Written = {
   text: string;
   /** Whether it touches the token before it. */
   glued: boolean;
+  /** A word of the answer, and so no filler: "left", the "right" of "right angle". */
+  isKeyword?: boolean;
 };
 
 export type NumberMeaning = {

@@ -15,7 +15,7 @@ const GENOTYPE = /^(?:([a-z])\1)+$/;
 
 /** Whether a token says something of its own, unlike punctuation and "I think it's". */
 export function isContent(token: Token, { hasRole }: Lexicon): boolean {
-  if (token.kind === 'symbol') return true;
+  if (token.kind === 'symbol' || token.isKeyword) return true;
   if (token.kind === 'sign' && !isSpelt(token)) return isSign(token, MATHS_SIGNS);
   return (
     !isSign(token, '=') &&
@@ -59,6 +59,9 @@ export function spanAround(tokens: Token[], span: Span, ends: string, reach = 40
   return { start, end };
 }
 
+// "Root" and "power" are read as signs, but inflect like any other word.
+const isWord = (token: Token) => token.kind === 'word' || (token.kind === 'sign' && isSpelt(token));
+
 function sharedLength(a: string, b: string): number {
   let length = 0;
   while (length < a.length && a[length] === b[length]) length++;
@@ -69,7 +72,7 @@ function sharedLength(a: string, b: string): number {
 export function isSameWord(a: Token, b: Token, { stem }: Lexicon): boolean {
   if (a.text === b.text) return !GENOTYPE.test(a.text) || a.raw === b.raw;
   if (a.kind === 'number' && b.kind === 'number') return a.value.equals(b.value);
-  if (a.kind !== 'word' || b.kind !== 'word') return false;
+  if (!isWord(a) || !isWord(b)) return false;
   const shared = sharedLength(a.text, b.text);
   const ending = Math.max(a.text.length, b.text.length) - shared;
   return shared > 2 && ending <= MAX_ENDING && stem(a.raw) === stem(b.raw);
@@ -81,13 +84,14 @@ const stemsOf = remember(({ stem, root }: Lexicon) =>
 
 /** Generous, for the guard: any form of the word would give it away. */
 function isFormOfWord(a: Token, b: Token, lexicon: Lexicon): boolean {
-  if (a.kind !== 'word' || b.kind !== 'word' || a.text === b.text) return isSameWord(a, b, lexicon);
+  if (!isWord(a) || !isWord(b) || a.text === b.text) return isSameWord(a, b, lexicon);
   const shared = sharedLength(a.text, b.text);
   if (shared < 2) return false;
   const ending = Math.max(a.text.length, b.text.length) - shared;
   // "Herzschlag" holds "Herz".
-  if (lexicon.compoundSeam && shared > 3 && shared === Math.min(a.text.length, b.text.length))
+  if (lexicon.compoundSeam && shared > 3 && shared === Math.min(a.text.length, b.text.length)) {
     return true;
+  }
   // Stemmers miss mitochondria and mitochondrion, or photosynthesis and photosynthetic.
   if (shared >= 6 && ending <= (shared >= 9 ? 3 : MAX_ENDING)) return true;
   const [first, second] = [stemsOf(lexicon)(a), stemsOf(lexicon)(b)];

@@ -53,8 +53,9 @@ function outcomesOf(calculation: string, language: LessonLanguage): Expression[]
   const task = readTask(calculation, language);
   if (task?.kind === 'equation') return solutionsOf(task).map((root) => numberNode(root));
   const { tokens, statements, amounts } = read(calculation, { language });
-  if (statements.length !== 1 || tokensOutside(tokens, statements).some(({ raw }) => raw !== '.'))
+  if (statements.length !== 1 || tokensOutside(tokens, statements).some(({ raw }) => raw !== '.')) {
     return [];
+  }
   const sum = amounts.find((amount) => !unknownNamedBy(amount));
   return sum && unknownsOf(sum.expression).length === 0 ? [sum.expression] : [];
 }

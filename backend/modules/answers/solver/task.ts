@@ -37,13 +37,15 @@ function asksOnlyForValue({ tokens, statements, lexicon }: Reading): boolean {
 function taskOf({ terms }: Statement, sought: (string | null)[]): Task | null {
   const [left, right, ...more] = terms;
   if (!left || more.length > 0) return null;
-  if (terms.some(({ relation, twin, unit }) => (relation ?? '=') !== '=' || !!twin || !!unit))
+  if (terms.some(({ relation, twin, unit }) => (relation ?? '=') !== '=' || !!twin || !!unit)) {
     return null;
+  }
   const [unknown, ...others] = unknownsIn(terms);
   if (others.length > 0 || sought.some((name) => name !== unknown)) return null;
 
-  if (!right)
+  if (!right) {
     return unknown || left.number ? null : { kind: 'arithmetic', expression: left.expression };
+  }
   const isSolved = terms.some(unknownNamedBy) && terms.some(({ number }) => number);
   if (!unknown || isSolved) return null;
   return { kind: 'equation', left: left.expression, right: right.expression, unknown };
@@ -51,8 +53,9 @@ function taskOf({ terms }: Statement, sought: (string | null)[]): Task | null {
 
 /** The sum or equation that a question is, or null when its words ask for anything more. */
 export function readTask(question: string, language: LessonLanguage): Task | null {
-  if (question.length > MAX_TASK_LENGTH || AMBIGUOUS.some((pattern) => pattern.test(question)))
+  if (question.length > MAX_TASK_LENGTH || AMBIGUOUS.some((pattern) => pattern.test(question))) {
     return null;
+  }
   const text = question.replace(EXERCISE_NUMBER, '');
   const unknowns = unknownsIn(read(text, { language }).amounts);
   const reading = read(text, { language, unknowns });
@@ -62,8 +65,9 @@ export function readTask(question: string, language: LessonLanguage): Task | nul
     reading.tokens.some(
       (token) => token.kind === 'number' && token.otherValue && /\.\d\d[1-9]|,000/.test(token.raw)
     )
-  )
+  ) {
     return null;
+  }
 
   const namesOnly = ({ terms }: Statement) => terms.length === 1 && terms.every(unknownNamedBy);
   const sought = reading.statements

@@ -27,11 +27,13 @@ const judged = fixture('notations').filter((row) => row.right ?? row.wrong ?? ro
 test.each(judged)('$language: $question', (row) => {
   const key = keyFrom(row);
   for (const verdict of ['right', 'wrong', 'unknown']) {
-    for (const claim of row[verdict] ?? [])
+    for (const claim of row[verdict] ?? []) {
       expect.soft(checkAnswer(key, claim), claim).toBe(verdict);
+    }
   }
-  for (const claim of row.notRight ?? [])
+  for (const claim of row.notRight ?? []) {
     expect.soft(checkAnswer(key, claim), claim).not.toBe('right');
+  }
 });
 
 test('an open question is left to the model', () => {
