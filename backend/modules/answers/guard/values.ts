@@ -21,18 +21,18 @@ import {
   type Statement,
 } from '../notation/statements.ts';
 import { isSign, type Token } from '../notation/token.ts';
-import {
-  CLAUSE_ENDS,
-  contentOf,
-  holdsWord,
-  mentions,
-  SENTENCE_ENDS,
-  spanAround,
-} from '../notation/words.ts';
+import { CLAUSE_ENDS, contentOf, holdsWord, SENTENCE_ENDS, spanAround } from '../notation/words.ts';
 import { isInnocentNumber, isPriceForCount } from './innocent-numbers.ts';
 import { askingPart, isCalledResult, isStatedAsResult } from './stating.ts';
 
 const CLOSE_ROUNDING = 0.02;
+
+function calculatesWithFractions({ amounts }: Reading): boolean {
+  return amounts.some(
+    ({ number, expression }) =>
+      !number && numbersIn(expression).some((part) => formOf(part) === 'fraction')
+  );
+}
 
 /** Whether a value that equals the answer is written in a way that tells it. */
 function isTellingForm(
@@ -49,15 +49,10 @@ function isTellingForm(
   // "What is 8/2?" sets a step, while "x = 8/2" is the answer as a fraction.
   if (form === 'working') {
     const isFraction = isOperation(expression, '/') && numbersIn(expression).length === 2;
-    const isAboutFractions =
-      !mentions(question, 'notation') &&
-      question.tokens.some(
-        (token) => token.kind === 'number' && token.style === 'digits' && token.digits.includes('/')
-      );
     return (
       isFraction &&
       verdict !== 'wrong' &&
-      (isAboutFractions || statement.terms.some(unknownNamedBy))
+      (calculatesWithFractions(question) || statement.terms.some(unknownNamedBy))
     );
   }
   const isAsSet = question.amounts.some(
