@@ -1,4 +1,5 @@
 import { checkAnswer, leaksAnswer, solveExactly } from '../answers/index.ts';
+import { languageOf } from './language.ts';
 import { unflagged, type ChildMessage, type Lesson, type LessonKey } from './lesson.ts';
 import type { OpeningJson } from './model-json.ts';
 import { FIGURE_MARK } from './prompts/opening.ts';
@@ -10,11 +11,11 @@ const FIGURE =
 
 export const keyFromModel = (json: OpeningJson, question: string): LessonKey => ({
   question,
-  language: json.language,
+  language: languageOf(json.reply, json.language),
   kind: json.kind,
   answer: toSchoolbook(json.answer),
   answerForms: json.answerForms.map(toSchoolbook),
-  choices: json.choices.map(toSchoolbook),
+  choices: new Set(json.choices).size > 1 ? json.choices.map(toSchoolbook) : [],
   steps: json.steps.map(toSchoolbook),
   hints: json.hints.map(toSchoolbook),
   computed: false,
@@ -45,6 +46,14 @@ function withoutAppendedAnswer(key: LessonKey): LessonKey {
   return isAppended ? { ...key, question: key.question.slice(0, end) } : key;
 }
 
+/** A model can miscopy a sum, invent options for it, or restate a problem without its numbers. */
+function keyAsTyped(restated: LessonKey, typed: string): LessonKey | null {
+  const asTyped = { ...restated, question: typed };
+  const numbers = typed.match(/\d+/g) ?? [];
+  const lostItsNumbers = numbers.length > 1 && !/\p{N}/u.test(restated.question);
+  return computedKey({ ...asTyped, choices: [] }) ?? (lostItsNumbers ? asTyped : null);
+}
+
 /** The key to store, and the question as a child may read it. */
 export function fixQuestion(lesson: Lesson, message: ChildMessage, json: OpeningJson) {
   const earlier = unflagged(lesson.history).filter(({ role }) => role === 'child');
@@ -60,12 +69,9 @@ export function fixQuestion(lesson: Lesson, message: ChildMessage, json: Opening
     figureKey: FIGURE.test(json.question) ? message.imageKey : null,
   };
 
-  // The child's own words come first, since a model can miscopy a number.
   const standsAlone = !message.imageKey && earlier.length === 0;
   const key =
-    (standsAlone ? computedKey({ ...restated, question: typed }) : null) ??
-    computedKey(restated) ??
-    restated;
+    (standsAlone ? keyAsTyped(restated, typed) : null) ?? computedKey(restated) ?? restated;
   if (key.question === typed) return { key, title: typed };
 
   // An answer that the model slipped into the question would also blind the guard to it.

@@ -19,6 +19,7 @@ describe('the answer key', () => {
 
   test.each([
     ['solves it wrongly', { answer: '7', answerForms: ['x = 7'] }],
+    ['invents options', { kind: 'choice', answer: '7', choices: ['7', '9'] }],
     ['miscopies it', { question: 'Solve 2x - 3 = 11', answer: '7' }],
   ])('the server’s own solution overrules a model that %s', async (_, fields) => {
     const chat = await emptyChat();
@@ -51,6 +52,13 @@ describe('the answer key', () => {
       expect(await chat.trialUsed()).toBe(1);
     }
   );
+
+  test('a problem restated without its numbers is kept as the child typed it', async () => {
+    const chat = await emptyChat();
+    model.next(openingJson({ ...BUSES, question: 'How many buses?' }));
+    await ok(chat.say(BUSES.question));
+    expect((await chat.read()).session.question).toBe(BUSES.question);
+  });
 
   test('an essay’s small goal is the model’s to judge', async () => {
     const chat = await openChat({

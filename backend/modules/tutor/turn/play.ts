@@ -50,7 +50,8 @@ async function playOpening(ask: Ask, lesson: Lesson, sent: ChildMessage): Promis
   const model = await ask(openingPrompt(lesson, message));
   if ('flag' in model) return flaggedTurn(lesson, message, model);
   if (model.status !== 'ready') {
-    return plainTurn(lesson, TEXTS[model.language][model.status], model.language);
+    const language = languageOf(message.text, model.language);
+    return plainTurn(lesson, TEXTS[language][model.status], language);
   }
 
   const { opened, draft } = await verifyKey(ask, lesson, message, model);
