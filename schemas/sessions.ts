@@ -66,7 +66,7 @@ export const messageSchema = z.object({
   flagged: z.boolean(),
   safety: safetySchema,
   language: lessonLanguageSchema,
-  /** The level of the hint that a tutor's reply gives; null where it gives none. */
+  /** The level of a reply's hint: 0 on the reply that fixes the question, null with no hint. */
   hintLevel: z.int().nullable(),
   /** The reveal in parts. `text` holds the same words. */
   solution: solutionSchema.nullable(),

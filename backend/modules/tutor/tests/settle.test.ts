@@ -156,6 +156,6 @@ describe('what counts as an attempt', () => {
       await chat.exchange(`x = ${value}`, { judged: 'incorrect' });
     const { session, messages } = await chat.read();
     expect(session).toMatchObject({ attemptCount: 5, hintLevel: 3, canReveal: true });
-    expect(messages.flatMap(({ hintLevel }) => hintLevel ?? [])).toEqual([1, 2, 3, 3, 3]);
+    expect(messages.flatMap(({ hintLevel }) => hintLevel ?? [])).toEqual([0, 1, 2, 3, 3, 3]);
   });
 });

@@ -64,7 +64,7 @@ async function playOpening(ask: Ask, lesson: Lesson, sent: ChildMessage): Promis
   const reply = await guard(moment, draft, (leaked) =>
     ifAnswered(ask(guidePrompt(keyed, message, 'unknown', rewriteNote(leaked))))
   );
-  return { ...plainTurn(lesson, reply, language), opened };
+  return { ...plainTurn(lesson, reply, language), hintLevel: 0, opened };
 }
 
 async function playGuidance(

@@ -1,3 +1,4 @@
+import { ATTEMPT_LIMIT } from '../../../../schemas/limits.ts';
 import type { Judged } from '../../../../schemas/sessions.ts';
 import { checkAnswer, isBareValue, readTask, sameAnswer } from '../../answers/index.ts';
 import { keyFromModel } from '../answer-key.ts';
@@ -48,6 +49,15 @@ async function weigh(ask: Ask, lesson: KeyedLesson, evidence: Evidence): Promise
   return isWrong ? { judged: 'incorrect', claim, overruled: 'wrong' } : agreed;
 }
 
+/** Comparing values costs time, so it covers only as many attempts as an unlock can need. */
+function isRepeated({ key, history }: KeyedLesson, claim: string) {
+  const tried = wrongClaims(history);
+  return (
+    tried.some((earlier) => sameWording(earlier, claim)) ||
+    tried.slice(-ATTEMPT_LIMIT.max).some((earlier) => sameAnswer(key, earlier, claim))
+  );
+}
+
 /** The final verdict on a message, from the checker's and the model's. */
 export async function settle(ask: Ask, lesson: KeyedLesson, evidence: Evidence): Promise<Settled> {
   const { message, checked, model } = evidence;
@@ -61,12 +71,7 @@ export async function settle(ask: Ask, lesson: KeyedLesson, evidence: Evidence):
 
   // Two photos of different working may come with the same words.
   const claim = settled.claim ?? (message.imageKey ? null : message.text);
-  const isRepeated =
-    claim !== null &&
-    wrongClaims(lesson.history).some(
-      (earlier) => sameWording(earlier, claim) || sameAnswer(lesson.key, earlier, claim)
-    );
-  return isRepeated
+  return claim !== null && isRepeated(lesson, claim)
     ? { judged: 'not_attempt', claim, overruled: 'repeated' }
     : { ...settled, claim };
 }
