@@ -16,7 +16,8 @@ const MARGIN = 8;
  */
 export function useFollowNewest(index: number, enabled: boolean) {
   const list = useRef<FlashListRef<ChatMessage>>(null);
-  const view = useRef({ height: 0, contentHeight: 0, offset: 0, following: true });
+  const view = useRef({ height: 0, contentHeight: 0, following: true });
+  const lastScroll = useRef({ offset: 0, end: 0 });
   const [indexAtOpening] = useState(index);
   const animated = !useReducedMotion() && index !== indexAtOpening;
 
@@ -47,11 +48,18 @@ export function useFollowNewest(index: number, enabled: boolean) {
         view.current.contentHeight = height;
         follow();
       },
+      onScrollBeginDrag: () => {
+        view.current.following = false;
+      },
       onScroll: ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
         const offset = nativeEvent.contentOffset.y;
+        const end = nativeEvent.contentSize.height - nativeEvent.layoutMeasurement.height;
+        // The list also slips back by itself, whenever its end moves.
+        const byReader = offset < lastScroll.current.offset && end === lastScroll.current.end;
+        lastScroll.current = { offset, end };
+
         if (offset >= restingOffset() - SLACK) view.current.following = true;
-        else if (offset < view.current.offset) view.current.following = false;
-        view.current.offset = offset;
+        else if (byReader && offset < end - SLACK) view.current.following = false;
       },
     },
   };

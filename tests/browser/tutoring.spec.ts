@@ -114,6 +114,14 @@ test('a long open chat is offered again after a restart, at its newest message',
   await page.reload();
   await button(page, /Carry on/).click();
   await expect(ownMessages(page).filter({ hasText: 'x = 22' })).toBeInViewport();
+
+  await page.getByRole('log').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, -600);
+    await expect(ownMessages(page).filter({ hasText: EQUATION })).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [50], timeout: 20_000 });
+  await say(page, 'x = 23');
+  await expect(ownMessages(page).filter({ hasText: 'x = 23' })).toBeInViewport();
 });
 
 test('a new question warns that it ends the open one', async ({ page, family }) => {

@@ -19,5 +19,12 @@ export function attemptsOf({ attemptCount, attemptLimit }: Session) {
   return { used, limit: attemptLimit, left: attemptLimit - used };
 }
 
+/** Null when a hint is the wrong thing to offer: before there is a question, and after a flag. */
+export function starterLanguageOf(messages: Message[]) {
+  const last = messages.at(-1);
+  const hasQuestion = messages.some(({ hintLevel }) => hintLevel !== null);
+  return hasQuestion && last?.flagged === false ? last.language : null;
+}
+
 /** A wrong attempt feels like any other reply: trying is never punished. */
 export const cueFor = ({ judged }: Turn): HapticCue => (judged === 'correct' ? 'success' : 'tap');

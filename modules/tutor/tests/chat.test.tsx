@@ -152,10 +152,9 @@ test.each([
 test('on Ukrainian screens, a French chat is read and prompted in French', async () => {
   const french = {
     ...transcript(),
-    messages: [message('tutor', 'Et après ?', { language: 'fr' })],
+    messages: [message('tutor', 'Et après ?', { language: 'fr', hintLevel: 0 })],
   };
   const { services } = await openAsChild('/child/chat/one', { [READ]: french }, { locale: 'uk' });
-  await type('Твоє повідомлення', '');
   await press('Послухати');
 
   await waitFor(() => expect(services.readAloud.speak).toHaveBeenCalledWith('Et après ?', 'fr'));

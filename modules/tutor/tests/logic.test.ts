@@ -1,6 +1,6 @@
 import { expect, test } from '@jest/globals';
 
-import { appendNew, attemptsOf } from '../logic/chat';
+import { appendNew, attemptsOf, starterLanguageOf } from '../logic/chat';
 import { appendWords, inputModeOf, insertSign, isSendable } from '../logic/draft';
 import { signsFor } from '../logic/signs';
 
@@ -51,6 +51,14 @@ test('the counter never shows more than the limit', () => {
 
 test('a message that arrives twice shows once', () => {
   expect(appendNew([{ id: 'a' }], [{ id: 'a' }, { id: 'b' }])).toEqual([{ id: 'a' }, { id: 'b' }]);
+});
+
+test('starter phrases wait for a question, and pause after a flagged message', () => {
+  const unreadable = { language: 'de', hintLevel: null, flagged: false };
+  const opening = { ...unreadable, hintLevel: 0 };
+  expect(starterLanguageOf([unreadable])).toBeNull();
+  expect(starterLanguageOf([unreadable, opening])).toBe('de');
+  expect(starterLanguageOf([opening, { ...unreadable, flagged: true }])).toBeNull();
 });
 
 test('only subjects that use signs get keys', () => {

@@ -10,7 +10,7 @@ import { editDraft, useDraft, type DraftPlace } from '@/state/drafts';
 import { STARTERS } from '../../logic/lesson-languages';
 import { useIsCramped } from './useIsCramped';
 
-type Props = { place: DraftPlace; language: LessonLanguage; onSend: () => void };
+type Props = { place: DraftPlace; language: LessonLanguage; waiting: boolean; onSend: () => void };
 
 const CHIPS = [
   { phrase: 'start', icon: 'compass' },
@@ -18,11 +18,14 @@ const CHIPS = [
   { phrase: 'stuck', icon: 'help-circle' },
 ] as const;
 
-export function Starters({ place, language, onSend }: Props) {
+export function Starters({ place, language, waiting, onSend }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('tutor');
   const cramped = useIsCramped();
-  if (useDraft(place) || cramped) return null;
+  const draft = useDraft(place);
+  if (cramped) return null;
+  // Their room is kept, or the chat would jump at the first letter and at every reply.
+  if (draft || waiting) return <View style={styles.starters} />;
 
   return (
     <View style={styles.starters}>
@@ -43,4 +46,6 @@ export function Starters({ place, language, onSend }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ space }) => ({ starters: { paddingBottom: space.sm } }));
+const useStyles = makeStyles(({ size, space }) => ({
+  starters: { minHeight: size.touch, marginBottom: space.sm },
+}));

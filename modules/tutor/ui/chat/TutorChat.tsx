@@ -7,7 +7,7 @@ import { useOutgoing } from '@/state/drafts';
 
 import { useChatActions } from '../../data/useChatActions';
 import { useDraftPlace } from '../../data/useDraftPlace';
-import type { Chat } from '../../logic/chat';
+import { starterLanguageOf, type Chat } from '../../logic/chat';
 import { Composer } from '../composer/Composer';
 import { SendFailure } from '../SendFailure';
 import { SubjectHeader } from '../SubjectHeader';
@@ -30,7 +30,7 @@ export function TutorChat({ chat }: Props) {
   const outgoing = useOutgoing(place);
   const thinking = outgoing !== undefined || reveal.isPending;
   const open = session.outcome === null;
-  const lastReply = messages.at(-1);
+  const starterLanguage = open && online && starterLanguageOf(messages);
 
   function showAnswer() {
     sender.dismissError();
@@ -78,8 +78,13 @@ export function TutorChat({ chat }: Props) {
         outgoing={outgoing}
         footer={afterMessages()}
       />
-      {open && online && !thinking && lastReply?.flagged === false && (
-        <Starters place={place} language={lastReply.language} onSend={sender.send} />
+      {starterLanguage && (
+        <Starters
+          place={place}
+          language={starterLanguage}
+          waiting={thinking}
+          onSend={sender.send}
+        />
       )}
     </Screen>
   );

@@ -51,7 +51,7 @@ export function SignKeys({ subjectKey, onPress }: Props) {
         ))}
       </ScrollView>
       <LinearGradient
-        colors={[`${colors.card}00`, colors.card]}
+        colors={[`${colors.card}00`, `${colors.card}CC`]}
         start={[0, 0]}
         end={[1, 0]}
         style={styles.fade}
