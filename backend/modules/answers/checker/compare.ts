@@ -17,7 +17,7 @@ import { tokensOutside, type Reading } from '../notation/read.ts';
 import { isSign } from '../notation/token.ts';
 import { remember } from '../remember.ts';
 
-export type Likeness = 'same' | 'unsure' | 'different';
+type Likeness = 'same' | 'unsure' | 'different';
 export type Value = Pick<Amount, 'expression' | 'unit' | 'number'>;
 
 // A child who leaves the unit out may be counting in the next one up or down.

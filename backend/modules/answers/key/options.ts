@@ -1,6 +1,6 @@
 import type { AnswerKey } from './answer-key.ts';
 
-export type LetteredText = { letter: string; text: string };
+type LetteredText = { letter: string; text: string };
 
 const LATIN = 'ABCDEFGH';
 const CYRILLIC = 'АБВГДЕЄЖ';

@@ -42,6 +42,7 @@ export const en: Vocabulary = {
     l: 'litre litres',
     ml: 'millilitre millilitres',
     t: 'tonne tonnes ton tons',
+    kg: 'kgs',
     lb: 'lbs',
     s: 'secs',
     min: 'mins',

@@ -10,6 +10,7 @@ export const es: Vocabulary = {
   ordinalEnding: /[oa]s?$/,
   inflections: [
     [/^(veinti)?un$/, '$1uno'],
+    [/(?<=nta)i/, 'y'],
     // n2words makes up a feminine for "ciento".
     [/^cienta$/, 'ciento'],
   ],

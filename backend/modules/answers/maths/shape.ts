@@ -4,7 +4,7 @@ import { evaluate } from './evaluate.ts';
 import { childrenOf, isOperation, nodesOf, withoutSign, type Expression } from './expression.ts';
 
 /** How a value is written. `working` is arithmetic that has yet to be done. */
-export type Form = 'decimal' | 'fraction' | 'mixed' | 'scientific' | 'symbolic' | 'working';
+type Form = 'decimal' | 'fraction' | 'mixed' | 'scientific' | 'symbolic' | 'working';
 
 type Term = { negative: boolean; factors: Expression[] };
 

@@ -33,7 +33,9 @@ function statementAt(
   let end = start;
   for (;;) {
     const last = terms.at(-1);
-    const isSpoken = last && !last.number && lexicon.hasRole(tokens[end], 'is');
+    const isLabel =
+      !!last && !!unknownNamedBy(last) && isSign(tokens[end], ':') && tokens.length === end + 2;
+    const isSpoken = isLabel || (last && !last.number && lexicon.hasRole(tokens[end], 'is'));
     const relation = isSpoken ? '=' : relationOf(tokens[end]);
     const amount =
       (last && !relation) || terms.length === room
