@@ -82,6 +82,7 @@ const GUARDED = {
     body: ({ sessionId, messageId }) => ({ sessionId, messageId, problem: 'wrong' }),
   },
   'PUT /devices': { roles: parent },
+  'DELETE /devices': { roles: parent },
   'POST /billing/verify': { roles: parent },
 };
 

@@ -1,5 +1,10 @@
 import { describe, expect, test } from 'vitest';
-import { backendForFile, converse, ok } from '../../../../tests/server/support/index.ts';
+import {
+  backendForFile,
+  converse,
+  ok,
+  signInParent,
+} from '../../../../tests/server/support/index.ts';
 import { MINUTE } from '../../../clock.ts';
 import { addPhone, confide, createHousehold, solve } from './household.ts';
 
@@ -79,6 +84,23 @@ describe('a device', () => {
     expect(await first.news()).toMatchObject([{ title: 'Leo’s session has ended' }]);
     expect(first.mail()).toMatchObject([{ subject: 'Mia’s session has ended' }]);
     expect(await second.news()).toEqual([]);
+  });
+
+  test('that withdraws is replaced by mail, once no other is left', async () => {
+    const { parent, child, news, mail } = await createHousehold(backend);
+    const onTablet = await signInParent(backend, { email: parent.email });
+    const tablet = await addPhone(onTablet);
+
+    await ok(parent.delete('/devices'));
+    await solve(child);
+    expect(await news()).toEqual([]);
+    expect(backend.pushRelay.drain(tablet)).toHaveLength(1);
+    expect(mail()).toEqual([]);
+
+    await ok(onTablet.delete('/devices'));
+    await confide(child);
+    expect(await news()).toEqual([]);
+    expect(mail()).toMatchObject([{ subject: 'Please check on Mia' }]);
   });
 
   test('that registers many times at once is told once', async () => {
