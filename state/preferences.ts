@@ -11,15 +11,24 @@ type Preferences = {
   familyCode: string | null;
   /** The family that Facebook last led to, which shows whether a change of account worked. */
   facebookFamilyId: string | null;
+  notificationInvitationClosed: boolean;
 };
 
 /** What belongs to the device, and so outlasts a sign-out. */
 export const usePreferences = create<Preferences>()(
-  persist((): Preferences => ({ locale: null, familyCode: null, facebookFamilyId: null }), {
-    name: 'askling.preferences',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  })
+  persist(
+    (): Preferences => ({
+      locale: null,
+      familyCode: null,
+      facebookFamilyId: null,
+      notificationInvitationClosed: false,
+    }),
+    {
+      name: 'askling.preferences',
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    }
+  )
 );
 
 export async function restorePreferences() {
@@ -38,4 +47,8 @@ export function rememberFamilyCode(familyCode: string | null) {
 
 export function rememberFacebookFamily(facebookFamilyId: string) {
   usePreferences.setState({ facebookFamilyId });
+}
+
+export function closeNotificationInvitation() {
+  usePreferences.setState({ notificationInvitationClosed: true });
 }

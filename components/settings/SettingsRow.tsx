@@ -19,7 +19,7 @@ export type RowContent = {
 };
 
 type Props = RowContent &
-  Pick<PressableProps, 'role' | 'aria-checked'> & {
+  Pick<PressableProps, 'role' | 'aria-checked' | 'aria-expanded'> & {
     value?: string;
     trailing?: ReactNode;
     onPress?: () => unknown;

@@ -62,7 +62,6 @@ export const auth = {
       text: 'Read the chats, export your data or delete it all whenever you like.',
     },
     privacy: 'Read the privacy notice',
-    privacyFailed: 'The page didn’t open. Try again.',
     declaration: 'By agreeing, you confirm that you are the children’s parent or guardian.',
     agree: 'I agree',
   },

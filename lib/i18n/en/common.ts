@@ -13,6 +13,7 @@ export const common = {
   increase: 'Increase: {{label}}',
   loading: 'Loading',
   loadFailed: 'This didn’t load',
+  pageFailed: 'The page didn’t open. Try again.',
   offline: { title: 'You’re offline', message: 'Nothing can be sent until you reconnect.' },
   notSaved: {
     title: 'Waiting for the internet',

@@ -1,1 +1,27 @@
-export const notifications = {} as const;
+export const notifications = {
+  title: 'Notifications',
+  note: 'Safety alerts are always on.',
+  noteWithMail: 'Safety alerts are always on. When we can’t reach a device, we e-mail you instead.',
+  turnOn: 'Turn on notifications',
+  invitation: {
+    title: 'Know how homework went',
+    message: 'We’ll tell you when a session ends, and at once if your child may need you.',
+  },
+  device: {
+    label: 'This device',
+    granted: 'Notifications are allowed',
+    denied: 'Notifications are blocked',
+    undetermined: 'Notifications are off',
+    openSettings: 'Open system settings',
+    settingsFailed: 'Settings didn’t open. Find Askling in the device’s Settings app.',
+  },
+  sessionEnd: { label: 'Finished sessions', description: 'The subject and how it went' },
+  weekly: { label: 'Weekly summary', description: 'Mondays at 08:00, your time' },
+  inactivity: {
+    label: 'Inactivity alerts',
+    description: 'When a child stops studying',
+    after: 'Alert me after',
+    days_one: '{{count}} day without study',
+    days_other: '{{count}} days without study',
+  },
+} as const;

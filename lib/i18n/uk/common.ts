@@ -15,6 +15,7 @@ export const common: Ukrainian<'common'> = {
   increase: 'Збільшити: {{label}}',
   loading: 'Завантаження',
   loadFailed: 'Не вдалося завантажити',
+  pageFailed: 'Сторінка не відкрилася. Спробуйте ще раз.',
   offline: { title: 'Немає інтернету', message: 'Надсилати можна буде, щойно з’явиться зв’язок.' },
   notSaved: {
     title: 'Чекаємо на інтернет',

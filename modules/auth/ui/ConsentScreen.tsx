@@ -5,17 +5,14 @@ import { ErrorNotice } from '@/components/feedback/ErrorNotice';
 import { Button } from '@/components/forms/Button';
 import { IconDisc } from '@/components/layout/IconDisc';
 import { Text } from '@/components/Text';
-import { legalPageUrl } from '@/lib/api';
-import { useLocale } from '@/lib/i18n';
-import { useServices } from '@/lib/services';
+import { useOpenPage } from '@/components/useOpenPage';
 import { makeStyles } from '@/lib/theme';
-import { showToast } from '@/state/toast';
 
 import { useConsent } from '../data/useConsent';
 import { useFamily } from '../data/useFamily';
 import { useSignOut } from '../data/useSignOut';
 import { AuthScaffold } from './AuthScaffold';
-import { NewFamilyCode } from './NewFamilyCode';
+import { FamilyCodePanel } from './FamilyCodePanel';
 
 const FACTS = [
   { key: 'stored', icon: 'lock', tone: 'green' },
@@ -26,20 +23,14 @@ const FACTS = [
 export function ConsentScreen() {
   const styles = useStyles();
   const { t } = useTranslation(['auth', 'common']);
-  const { links } = useServices();
-  const locale = useLocale();
+  const { openLegalPage } = useOpenPage();
   const family = useFamily().data;
   const consent = useConsent();
   const signOut = useSignOut();
 
-  const openPrivacyNotice = async () => {
-    const { status } = await links.openPage(legalPageUrl('privacy', locale));
-    if (status === 'failed') showToast(t('consent.privacyFailed'), 'error');
-  };
-
   return (
     <AuthScaffold title={t('consent.title')} subtitle={t('consent.subtitle')}>
-      {family && <NewFamilyCode code={family.familyCode} />}
+      {family && <FamilyCodePanel code={family.familyCode} />}
       {FACTS.map(({ key, ...disc }) => (
         <View key={key} style={styles.fact}>
           <IconDisc {...disc} size={40} soft />
@@ -58,7 +49,7 @@ export function ConsentScreen() {
         variant="outline"
         icon="external-link"
         label={t('consent.privacy')}
-        onPress={openPrivacyNotice}
+        onPress={() => openLegalPage('privacy')}
       />
       <Text variant="secondary" color="muted" center>
         {t('consent.declaration')}

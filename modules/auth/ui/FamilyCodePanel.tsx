@@ -11,7 +11,7 @@ import { codeStyle } from './code-style';
 
 type Props = { code: string };
 
-export function NewFamilyCode({ code }: Props) {
+export function FamilyCodePanel({ code }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('auth');
   const copy = async () => {

@@ -1,0 +1,1 @@
+export { EditSubjectScreen as default } from '@/modules/subjects/ui/EditSubjectScreen';

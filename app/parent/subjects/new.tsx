@@ -1,0 +1,1 @@
+export { AddSubjectScreen as default } from '@/modules/subjects/ui/AddSubjectScreen';

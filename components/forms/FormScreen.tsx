@@ -1,0 +1,48 @@
+import type { Href } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorNotice } from '@/components/feedback/ErrorNotice';
+import { Header } from '@/components/layout/Header';
+import { Screen } from '@/components/layout/Screen';
+import { goBack } from '@/lib/navigation';
+
+import { Button } from './Button';
+import { DiscardGuard } from './DiscardGuard';
+
+type Props = {
+  title: string;
+  back: Href & string;
+  unsaved: boolean;
+  saving: boolean;
+  /** The form has done its job, and closes. */
+  done: boolean;
+  /** Why the save failed, unless a field already says so. */
+  error: unknown;
+  onSave: () => unknown;
+  children: ReactNode;
+};
+
+export function FormScreen({ title, back, unsaved, saving, done, error, onSave, children }: Props) {
+  const { t } = useTranslation();
+
+  // Leaves from an effect, so that the guard below has already let go.
+  useEffect(() => {
+    if (done) goBack(back);
+  }, [done, back]);
+
+  return (
+    <Screen
+      header={<Header title={title} back={back} />}
+      footer={
+        <>
+          <ErrorNotice error={error} />
+          <Button label={t('save')} busy={saving || done} onPress={onSave} />
+        </>
+      }
+    >
+      {children}
+      <DiscardGuard unsaved={unsaved && !done} />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/forms/Button';
+import { useOpenPage } from '@/components/useOpenPage';
+import { makeStyles } from '@/lib/theme';
+
+export function SmallPrint() {
+  const styles = useStyles();
+  const { t } = useTranslation('settings');
+  const { openLegalPage } = useOpenPage();
+  return (
+    <View style={styles.links}>
+      {(['terms', 'privacy'] as const).map((page) => (
+        <Button
+          key={page}
+          compact
+          variant="plain"
+          tone="grey"
+          icon="external-link"
+          label={t(page)}
+          onPress={() => openLegalPage(page)}
+        />
+      ))}
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({ space }) => ({
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', marginTop: -space.sm },
+}));

@@ -1,0 +1,30 @@
+import { api, isApiError, unwrap } from '@/lib/api';
+import { queryClient } from '@/lib/query-client';
+import { OLDER_SESSIONS_KEY } from '@/modules/transcripts/data/useSessions';
+import type { SubjectChanges } from '@/schemas/subjects';
+
+import { subjectsQuery } from './useSubjects';
+
+const refreshList = () => queryClient.invalidateQueries({ queryKey: subjectsQuery.queryKey });
+
+export async function addSubject(name: string) {
+  await api.subjects.$post({ json: { name } });
+  await refreshList();
+}
+
+export async function changeSubject(id: string, json: SubjectChanges) {
+  await api.subjects[':id'].$patch({ param: { id }, json });
+  await Promise.all([refreshList(), queryClient.resetQueries({ queryKey: OLDER_SESSIONS_KEY })]);
+}
+
+/** A subject that has sessions is only hidden. */
+export async function deleteSubject(id: string) {
+  const { result } = await unwrap(api.subjects[':id'].$delete({ param: { id } })).catch(
+    (error: unknown) => {
+      if (isApiError(error, 'not_found')) return { result: 'deleted' };
+      throw error;
+    }
+  );
+  await refreshList();
+  return result === 'hidden' ? 'hidden' : 'deleted';
+}

@@ -1,0 +1,5 @@
+import { SubjectForm } from './SubjectForm';
+
+export function AddSubjectScreen() {
+  return <SubjectForm />;
+}
