@@ -32,6 +32,8 @@ export function OutcomeRing({ tally }: Props) {
   const { colors, tones } = useTheme();
   const slices = slicesOf(tally).map((slice) => ({ ...slice, ...OUTCOME_LOOK[slice.outcome] }));
   const gap = slices.length > 1 ? 3 : 0;
+  // A sliver has no room for a sign. The legend, in the same order, names it.
+  const signed = slices.filter(({ share }) => share * LENGTH >= SIGN);
 
   return (
     <View style={styles.ring}>
@@ -50,7 +52,7 @@ export function OutcomeRing({ tally }: Props) {
           />
         ))}
       </Svg>
-      {slices.map(({ outcome, tone, icon, start, share }) => (
+      {signed.map(({ outcome, tone, icon, start, share }) => (
         <View key={outcome} style={[styles.sign, signPlace(start + (share - gap / LENGTH) / 2)]}>
           <Disc size={SIGN} fill={colors.card}>
             <Icon name={icon} size={13} color={tone} />

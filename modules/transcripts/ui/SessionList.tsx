@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useScrollToTop } from 'expo-router';
 import type { ReactNode } from 'react';
 import { RefreshControl, View } from 'react-native';
 
@@ -36,6 +36,7 @@ export function SessionList({ feed, openId, onOpen, empty }: Props) {
   const pull = usePull(useRefresh(SHOWN));
   const focused = useIsFocused();
   const { list, leaveFrom } = useReturnToRow<SessionDetails>();
+  useScrollToTop(list);
   const { sessions, newest, loadMore, loadingMore, moreError } = feed;
 
   return (

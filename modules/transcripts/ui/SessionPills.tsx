@@ -25,7 +25,7 @@ export function SessionPills({ session, withMinutes }: Props) {
       )}
       <Pill icon="edit-3" label={count > 0 ? t('attempts', { count }) : t('noAttempts')} />
       {withMinutes && <Pill icon="clock" label={format.duration(session.minutes)} />}
-      {session.flagged && <Pill tone="red" icon="flag" label={t('flagged')} />}
+      {session.flagged && <Pill tone="red" icon="alert-triangle" label={t('flagged')} />}
     </View>
   );
 }

@@ -25,7 +25,6 @@ export function TranscriptView({ id, back }: Props) {
   return (
     <Screen
       scroll={!session}
-      width="wide"
       header={
         <Header
           back={back}
