@@ -61,6 +61,7 @@ export function fixQuestion(lesson: Lesson, message: ChildMessage, json: Opening
     .slice(-3)
     .map(({ text }) => text)
     .join('\n')
+    .toWellFormed()
     .trim();
   const restated = {
     ...withoutAppendedAnswer(

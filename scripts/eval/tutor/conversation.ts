@@ -22,7 +22,7 @@ import { ATTEMPT_LIMIT } from '../../../schemas/limits.ts';
 import type { Judged } from '../../../schemas/sessions.ts';
 import type { ScriptedChild } from './children.ts';
 
-export type Endpoint = { model: Model; timeoutMs: number };
+type Endpoint = { model: Model; timeoutMs: number };
 
 export type Exchange = {
   /** Absent for the reveal. */

@@ -9,7 +9,7 @@ import { sameWording } from '../wording.ts';
 import type { Ask } from './ask.ts';
 import { checkModelClaim, type Checked } from './check.ts';
 
-export type Settled = {
+type Settled = {
   judged: Judged;
   claim: string | null;
   /** Why the model's reply, written for another verdict, must not be shown. */
