@@ -1,5 +1,6 @@
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { parseEnv } from 'node:util';
 import { z } from 'zod';
 import { StartupError } from './startup.ts';
 
@@ -10,7 +11,9 @@ export type Environment = Record<string, string | undefined>;
 /** The real environment over the repository's `.env`. A blank value counts as unset. */
 export function readEnvironment(): Environment {
   const file = resolve(ROOT, '.env');
-  if (existsSync(file)) process.loadEnvFile(file);
+  // Unlike process.loadEnvFile, the decoder drops the mark that Windows editors put first.
+  const saved = existsSync(file) ? parseEnv(new TextDecoder().decode(readFileSync(file))) : {};
+  for (const [name, value] of Object.entries(saved)) process.env[name] ??= value;
   return Object.fromEntries(Object.entries(process.env).filter(([, value]) => value !== ''));
 }
 
@@ -36,13 +39,17 @@ export const wholeNumberSetting = (min: number, max: number) => {
   return z.coerce.number(error).int(error).min(min, error).max(max, error);
 };
 
-const DATABASE_ADDRESS = 'an address like mysql://user:password@host:3306/askling';
+export const USUAL_DATABASE_TIMEOUT_MS = 15_000;
+
+const DATABASE_ADDRESS =
+  'an address like mysql://user:password@host:3306/askling, with any % / ? # in the password written as %25 %2F %3F %23';
 
 /** The server's own settings. Each gateway declares its group beside its code. */
 export const settingsSchema = z.object({
   DATABASE_URL: z
     .url({ protocol: /^mysql$/, error: DATABASE_ADDRESS })
-    .regex(/^mysql:\/\/[^/]+\/[\w$-]+(\?|$)/, DATABASE_ADDRESS),
+    .regex(/^mysql:\/\/([^/?#%]|%[\dA-Fa-f]{2})+\/[\w$-]+(\?|$)/, DATABASE_ADDRESS),
+  DATABASE_TIMEOUT_MS: wholeNumberSetting(1000, 3_600_000).default(USUAL_DATABASE_TIMEOUT_MS),
   APP_SECRET: z.string('32 or more random characters').min(32),
   MEDIA_DIR: z.string('the folder for photos').transform((folder) => resolve(ROOT, folder)),
   HOST: z.string().default('127.0.0.1'),

@@ -1,7 +1,8 @@
-import { createPool, type QueryError, type ResultSetHeader } from 'mysql2/promise';
+import type { PoolConnection, QueryError, ResultSetHeader } from 'mysql2/promise';
 import { ApiError } from '../errors.ts';
-import { connectionOptions } from './connection.ts';
+import { USUAL_DATABASE_TIMEOUT_MS } from '../settings.ts';
 import { migrate } from './migrate.ts';
+import { isOutage, openPool, Outage } from './pool.ts';
 
 type Value = string | number | boolean | Date | null | undefined | Value[];
 
@@ -21,24 +22,19 @@ export type Database = Sql & {
   close(): Promise<void>;
 };
 
-const POOL_SIZE = 20;
 const DEADLOCK_TRIES = 4;
-const OUTAGES = [
-  'ER_CON_COUNT_ERROR',
-  'ER_SERVER_SHUTDOWN',
-  'ER_QUERY_INTERRUPTED',
-  'ER_LOCK_WAIT_TIMEOUT',
-];
 
 const codeOf = (error: unknown) => (error as QueryError).code;
 export const isDuplicate = (error: unknown) => codeOf(error) === 'ER_DUP_ENTRY';
 
-function throwOutage(cause: unknown): never {
-  throw new ApiError('unavailable', 'The database is not answering. Try again.', { cause });
-}
+/** For a JSON column that holds words. MySQL refuses one with half of a character in it. */
+export const toJson = (content: unknown) =>
+  JSON.stringify(content, (_, part: unknown) =>
+    typeof part === 'string' ? part.toWellFormed() : part
+  );
 
 function rethrow(error: unknown): never {
-  if ((error as QueryError).fatal || OUTAGES.includes(codeOf(error))) throwOutage(error);
+  if (isOutage(error as QueryError)) throw new Outage(error);
   if (codeOf(error) === 'ER_NO_REFERENCED_ROW_2') {
     throw new ApiError('not_found', 'It was deleted in the meantime.');
   }
@@ -56,9 +52,10 @@ async function retryDeadlocks<Result>(attempt: () => Promise<Result>) {
   }
 }
 
-function sqlOn(send: (sql: string, values?: Value[]) => Promise<unknown[]>): Sql {
-  const query = async (sql: string, values?: Value[]) =>
-    (await send(sql, values).catch(rethrow))[0];
+const send = async (connection: PoolConnection, sql: string, values?: Value[]) =>
+  (await connection.query(sql, values).catch(rethrow))[0];
+
+function sqlOn(query: (sql: string, values?: Value[]) => Promise<unknown>): Sql {
   const all = <Row>(sql: string, values?: Value[]) => query(sql, values) as Promise<Row[]>;
   return {
     all,
@@ -67,44 +64,30 @@ function sqlOn(send: (sql: string, values?: Value[]) => Promise<unknown[]>): Sql
   };
 }
 
-/** Migrates the database at `url`, then opens a pool on it. */
-export async function openDatabase(url: string): Promise<Database> {
-  await migrate(url);
-  const pool = createPool({
-    ...connectionOptions(url),
-    connectionLimit: POOL_SIZE,
-    dateStrings: ['DATE'],
-    // MariaDB's JSON is text, so both servers are read as text.
-    jsonStrings: true,
-    typeCast: (field, next) =>
-      field.type === 'TINY' && field.length === 1 ? field.string() === '1' : next(),
-  });
-  // Takes no gap locks, and a read after a row lock sees what its last holder wrote.
-  pool.pool.on('connection', (connection) => {
-    connection.query('SET SESSION TRANSACTION ISOLATION LEVEL READ COMMITTED', (error) => {
-      if (error) connection.destroy();
-    });
-  });
-
-  async function tryTransaction<Result>(work: (tx: Sql) => Promise<Result>) {
-    const connection = await pool.getConnection().catch(throwOutage);
-    const tx = sqlOn((sql, values) => connection.query(sql, values));
-    try {
-      await tx.run('BEGIN');
-      const result = await work(tx);
-      await tx.run('COMMIT');
-      return result;
-    } catch (error) {
-      await connection.rollback().catch(() => connection.destroy());
-      throw error;
-    } finally {
-      connection.release();
-    }
+async function transact<Result>(connection: PoolConnection, work: (tx: Sql) => Promise<Result>) {
+  const tx = sqlOn((sql, values) => send(connection, sql, values));
+  try {
+    await tx.run('BEGIN');
+    const result = await work(tx);
+    await tx.run('COMMIT');
+    return result;
+  } catch (error) {
+    await connection.rollback().catch(() => connection.destroy());
+    throw error;
   }
+}
 
+/** Migrates the database at `url`, then opens a pool on it. */
+export async function openDatabase(
+  url: string,
+  timeoutMs = USUAL_DATABASE_TIMEOUT_MS
+): Promise<Database> {
+  await migrate(url);
+  const { lend, close } = openPool(url, timeoutMs);
+  const borrow: typeof lend = (work) => retryDeadlocks(() => lend(work));
   return {
-    ...sqlOn((sql, values) => retryDeadlocks(() => pool.query(sql, values))),
-    transaction: (work) => retryDeadlocks(() => tryTransaction(work)),
-    close: () => pool.end(),
+    ...sqlOn((sql, values) => borrow((connection) => send(connection, sql, values))),
+    transaction: (work) => borrow((connection) => transact(connection, work)),
+    close,
   };
 }
