@@ -5,7 +5,7 @@ import type { Deps } from './deps.ts';
 import { createFacebookGraph, facebookSettingsSchema } from './gateways/facebook.ts';
 import { createSmtpMailer, mailSettingsSchema } from './gateways/mail.ts';
 import { createModelClient, modelSettingsSchema } from './gateways/model.ts';
-import { createPhotoFolder } from './gateways/photo-folder.ts';
+import { openPhotoFolder } from './gateways/photo-folder.ts';
 import { createPushChannels } from './gateways/push/index.ts';
 import { createStores } from './gateways/stores/index.ts';
 import { startJobs } from './jobs/scheduler.ts';
@@ -34,18 +34,20 @@ await runUntilSignalled(async () => {
     clock: systemClock,
     mailer: createSmtpMailer(settings),
     model: createModelClient(settings),
-    photos: createPhotoFolder(settings.MEDIA_DIR),
+    photos: await openPhotoFolder(settings.MEDIA_DIR),
     facebook: facebookSettings && createFacebookGraph(facebookSettings, systemClock),
     stores: createStores(environment, systemClock),
     push: createPushChannels(environment, systemClock),
-    db: await openDatabase(settings.DATABASE_URL),
+    db: await openDatabase(settings.DATABASE_URL, settings.DATABASE_TIMEOUT_MS),
   };
 
-  const server = await listen(createApp(deps), settings);
+  const longestTurnMs = settings.MODEL_TIMEOUT_MS + settings.DATABASE_TIMEOUT_MS;
+  const server = await listen(createApp(deps), settings, longestTurnMs);
   const stopJobs = startJobs(deps, JOBS);
   deps.log.info({ url: server.url }, 'listening');
 
   return async () => {
+    deps.log.info('stopping');
     await Promise.all([server.close(), stopJobs()]);
     await deps.db.close();
   };

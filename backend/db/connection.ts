@@ -7,11 +7,13 @@ const MAKE_USER =
 
 export const databaseName = (url: string) => new URL(url).pathname.slice(1);
 
+const isLoopback = (url: string) => LOOPBACK.includes(new URL(url).hostname);
+
 export const connectionOptions = (url: string): ConnectionOptions => ({
   uri: url,
   timezone: 'Z',
   // MySQL refuses a password without TLS or its key. Asking for the key is safe only on loopback.
-  allowPublicKeyRetrieval: LOOPBACK.includes(new URL(url).hostname),
+  allowPublicKeyRetrieval: isLoopback(url),
 });
 
 /** Turns a database's refusal into the line that tells a person what to do. */
@@ -21,9 +23,14 @@ export function explainRefusal(error: unknown, url: string) {
   if (code === 'ER_BAD_DB_ERROR') {
     return new StartupError(`Create the database first: CREATE DATABASE \`${databaseName(url)}\`;`);
   }
-  if (code.includes('ACCESS_DENIED')) {
+  // MySQL answers an unknown user with a sign-in method picked at random, even one that it lacks.
+  if (/ACCESS_DENIED|PLUGIN|AUTH|HOST_NOT_PRIVILEGED/.test(code)) {
+    const refusal = `MySQL at ${host} refused the user "${username}". Check DATABASE_URL`;
+    // A user with a known password is fit only for a database on this machine.
     return new StartupError(
-      `MySQL at ${host} refused the user "${username}". Make one with: ${MAKE_USER} and set DATABASE_URL=mysql://askling:askling@${host}/askling_dev`
+      isLoopback(url)
+        ? `${refusal}, or make a user with: ${MAKE_USER} and set DATABASE_URL=mysql://askling:askling@${host}/askling_dev`
+        : `${refusal}, and that this user has all rights to its database.`
     );
   }
   return new StartupError(

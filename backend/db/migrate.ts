@@ -1,9 +1,28 @@
-import type { RowDataPacket } from 'mysql2/promise';
+import { sep } from 'node:path';
+import type { QueryError, RowDataPacket } from 'mysql2/promise';
 import Postgrator from 'postgrator';
 import { StartupError } from '../startup.ts';
 import { connect, databaseName } from './connection.ts';
 
 const LOCK_WAIT_SECONDS = 600;
+
+// Postgrator takes a glob, in which a folder like "askling [old]" would match nothing.
+const FOLDER_PATTERN = import.meta.dirname.replaceAll(sep, '/').replace(/[*?[\]{}()\\]/g, '\\$&');
+
+function explainFailure(error: unknown) {
+  if (error instanceof StartupError) return error;
+  const { message, code } = error as Partial<QueryError>;
+  const changed = message?.match(/checksum failed for migration \[(\d+)\]/)?.[1];
+  if (changed) {
+    return new StartupError(
+      `Migration ${changed} has changed since this database ran it. Restore its file, and put the change in a new one.`
+    );
+  }
+  if (!code) return error;
+  return new StartupError(
+    `Can't migrate the database (${message}). Check that the user in DATABASE_URL has all rights to it, and start again.`
+  );
+}
 
 export async function migrate(url: string) {
   const connection = await connect(url, { multipleStatements: true });
@@ -17,7 +36,7 @@ export async function migrate(url: string) {
       driver: 'mysql',
       database: databaseName(url),
       schemaTable: 'migrations',
-      migrationPattern: `${import.meta.dirname}/migrations/*.sql`,
+      migrationPattern: `${FOLDER_PATTERN}/migrations/*.sql`,
       newline: 'LF',
       execQuery: async (sql) => ({ rows: await run(sql) }),
     });
@@ -25,7 +44,9 @@ export async function migrate(url: string) {
       throw new StartupError('This database was migrated by a newer Askling. Run that version.');
     }
     await migrations.migrate();
+  } catch (error) {
+    throw explainFailure(error);
   } finally {
-    await connection.end();
+    await connection.end().catch(() => undefined);
   }
 }

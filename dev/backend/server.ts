@@ -4,7 +4,7 @@ import { createApp } from '../../backend/app.ts';
 import { openDatabase } from '../../backend/db/database.ts';
 import type { Deps } from '../../backend/deps.ts';
 import { createModelClient, modelSettingsSchema } from '../../backend/gateways/model.ts';
-import { createPhotoFolder } from '../../backend/gateways/photo-folder.ts';
+import { openPhotoFolder } from '../../backend/gateways/photo-folder.ts';
 import { listen } from '../../backend/listen.ts';
 import { createLog } from '../../backend/log.ts';
 import { parseSettings, settingsSchema, type Environment } from '../../backend/settings.ts';
@@ -39,11 +39,11 @@ export async function startDevBackend(environment: Environment, overrides: Parti
     model: environment.MODEL_URL
       ? createModelClient({ ...settings, ...parseSettings(modelSettingsSchema, environment) })
       : standInTutor,
-    photos: createPhotoFolder(settings.MEDIA_DIR),
+    photos: await openPhotoFolder(settings.MEDIA_DIR),
     facebook: facebookAccounts,
     stores: standIns.store.stores,
     push: standIns.pushRelay.channels,
-    db: await openDatabase(settings.DATABASE_URL),
+    db: await openDatabase(settings.DATABASE_URL, settings.DATABASE_TIMEOUT_MS),
     ...overrides,
   };
 
