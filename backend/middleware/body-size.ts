@@ -19,5 +19,10 @@ const photoLimit = bodyLimit({
   onError: () => Promise.reject(photoTooHeavy()),
 });
 
+/** A body of unknown length is read here, and a phone can lose its signal halfway. */
+function throwUnread(error: unknown): never {
+  throw error instanceof ApiError ? error : new ApiError('invalid_input', 'The body was cut off.');
+}
+
 export const bodySize: MiddlewareHandler = (c, next) =>
-  (c.req.path === '/media' ? photoLimit : jsonLimit)(c, next);
+  (c.req.path === '/media' ? photoLimit : jsonLimit)(c, next).catch(throwUnread);
