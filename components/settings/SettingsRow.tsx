@@ -59,7 +59,12 @@ export function SettingsRow({
     </>
   );
   return onPress ? (
-    <Touchable {...control} onPress={() => void onPress()} style={styles.row}>
+    <Touchable
+      {...control}
+      aria-label={[label, description, value].filter(Boolean).join(', ')}
+      onPress={() => void onPress()}
+      style={styles.row}
+    >
       {content}
     </Touchable>
   ) : (

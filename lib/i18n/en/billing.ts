@@ -59,7 +59,7 @@ export const billing = {
   subscribed: {
     headline: 'Thank you for subscribing',
     title: 'Your subscription is active',
-    message: 'Your children can ask their next question now.',
+    message: 'Your children can ask away.',
     done: 'Done',
   },
 } as const;

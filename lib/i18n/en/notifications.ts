@@ -1,7 +1,7 @@
 export const notifications = {
   title: 'Notifications',
   note: 'Safety alerts are always on.',
-  noteWithMail: 'Safety alerts are always on. When we can’t reach a device, we e-mail you instead.',
+  noteWithMail: 'Safety alerts are always on. We e-mail you whenever we can’t reach a device.',
   turnOn: 'Turn on notifications',
   invitation: {
     title: 'Know how homework went',
@@ -16,7 +16,7 @@ export const notifications = {
     settingsFailed: 'Settings didn’t open. Find Askling in the device’s Settings app.',
   },
   sessionEnd: { label: 'Finished sessions', description: 'The subject and how it went' },
-  weekly: { label: 'Weekly summary', description: 'Mondays at 08:00, your time' },
+  weekly: { label: 'Weekly summary', description: 'Mondays at 08:00' },
   inactivity: {
     label: 'Inactivity alerts',
     description: 'When a child stops studying',

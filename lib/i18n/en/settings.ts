@@ -2,6 +2,7 @@ import { PIN_LOCK_MINUTES, PIN_TRIES, TRIAL_SESSIONS } from '@/schemas/limits';
 
 export const settings = {
   groups: { family: 'Family', account: 'Account', help: 'Help and privacy' },
+  codeHint: 'Children sign in with this and their PIN.',
   newCode: {
     label: 'Get a new code',
     description: 'If someone else has learned this one',
@@ -93,7 +94,7 @@ export const settings = {
   terms: 'Terms of use',
   export: {
     label: 'Export your data',
-    description: 'Profiles, chats and photos in one ZIP file',
+    description: 'Profiles, chats and photos as a ZIP',
     preparing: 'Preparing your file…',
     failed: 'The export didn’t download. Check your connection, or try again later.',
   },

@@ -20,7 +20,7 @@ export const notifications: Ukrainian<'notifications'> = {
     settingsFailed: 'Налаштування не відкрилися. Знайдіть Askling у налаштуваннях пристрою.',
   },
   sessionEnd: { label: 'Кінець заняття', description: 'Предмет і результат' },
-  weekly: { label: 'Підсумки тижня', description: 'Щопонеділка о 08:00 за вашим часом' },
+  weekly: { label: 'Підсумки тижня', description: 'Щопонеділка о\u00A008:00' },
   inactivity: {
     label: 'Перерва в навчанні',
     description: 'Коли дитина давно не займається',

@@ -30,7 +30,7 @@ export function ConsentScreen() {
 
   return (
     <AuthScaffold title={t('consent.title')} subtitle={t('consent.subtitle')}>
-      {family && <FamilyCodePanel code={family.familyCode} />}
+      {family && <FamilyCodePanel code={family.familyCode} hint={t('consent.codeHint')} />}
       {FACTS.map(({ key, ...disc }) => (
         <View key={key} style={styles.fact}>
           <IconDisc {...disc} size={40} soft />

@@ -9,9 +9,9 @@ import { showToast } from '@/state/toast';
 
 import { codeStyle } from './code-style';
 
-type Props = { code: string };
+type Props = { code: string; hint: string };
 
-export function FamilyCodePanel({ code }: Props) {
+export function FamilyCodePanel({ code, hint }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('auth');
   const copy = async () => {
@@ -38,7 +38,7 @@ export function FamilyCodePanel({ code }: Props) {
         />
       </View>
       <Text variant="secondary" color="green" onTint>
-        {t('consent.codeHint')}
+        {hint}
       </Text>
     </View>
   );

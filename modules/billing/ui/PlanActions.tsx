@@ -39,6 +39,6 @@ export function PlanActions() {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm, marginTop: space.xs },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   button: { flexGrow: 1, minWidth: '45%' },
 }));

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { TutorFace } from '@/components/art/TutorFace';
+import { Mark } from '@/components/art/Mark';
 import { IconButton } from '@/components/forms/IconButton';
 import { Backdrop } from '@/components/layout/Backdrop';
 import { Column } from '@/components/layout/Column';
@@ -30,7 +30,7 @@ export function SubscriptionHero({ plan }: Props) {
         />
       </View>
       <Column style={[styles.hero, isTablet && styles.roomy]}>
-        <TutorFace size={isTablet ? 96 : 64} mood="happy" />
+        <Mark size={isTablet ? 112 : 76} />
         <Text role="heading" variant="title" color="onSolid" center style={styles.title}>
           {t(isSubscribed(plan) ? 'subscribed.headline' : 'headline')}
         </Text>

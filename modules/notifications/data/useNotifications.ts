@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import { useServices } from '@/lib/services';
@@ -7,7 +7,7 @@ import type { NotificationTarget } from '@/schemas/notifications';
 
 import { useDeviceRegistration } from './useDeviceRegistration';
 
-function open(target: NotificationTarget) {
+function open(router: ReturnType<typeof useRouter>, target: NotificationTarget) {
   switch (target.kind) {
     case 'session_end':
     case 'safety':
@@ -28,7 +28,9 @@ function open(target: NotificationTarget) {
 export function useNotifications() {
   const { push } = useServices();
   const queryClient = useQueryClient();
+  // The global router throws during the first render, which is when that tap is delivered.
+  const router = useRouter();
   useDeviceRegistration();
   useEffect(() => push.onReceive(() => void queryClient.invalidateQueries()), [push, queryClient]);
-  useEffect(() => push.onTap(open), [push]);
+  useEffect(() => push.onTap((target) => open(router, target)), [push, router]);
 }

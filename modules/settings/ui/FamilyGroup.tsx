@@ -24,7 +24,7 @@ export function FamilyGroup({ family }: Props) {
   return (
     <SettingsGroup title={t('groups.family')}>
       <View style={styles.code}>
-        <FamilyCodePanel code={family.familyCode} />
+        <FamilyCodePanel code={family.familyCode} hint={t('codeHint')} />
       </View>
       <ConfirmRow
         destructive

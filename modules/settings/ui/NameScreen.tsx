@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { TutorFace } from '@/components/art/TutorFace';
 import { FormField } from '@/components/forms/FormField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Card } from '@/components/layout/Card';
@@ -31,6 +32,7 @@ export function NameScreen() {
     <FormScreen
       title={t('name.label')}
       back="/parent/settings"
+      picture={<TutorFace size={80} mood="happy" />}
       unsaved={formState.isDirty}
       saving={save.isPending}
       done={save.isSuccess}

@@ -31,19 +31,21 @@ export function SettingsScreen() {
     <Screen width="wide" header={<Header title={t('settings')} />} onRefresh={refresh}>
       <QueryView query={query}>
         {(family) => (
-          <CardGrid>
-            <View key="family" style={styles.column}>
-              <PlanCard plan={planOf(family)} />
-              {family.email === null && <EmailInvitation />}
-              <FamilyGroup family={family} />
-              <NotificationsGroup family={family} />
-            </View>
-            <View key="parent" style={styles.column}>
-              <AccountGroup family={family} />
-              <HelpGroup />
-              <LeavingGroup family={family} />
-            </View>
-          </CardGrid>
+          <>
+            <PlanCard plan={planOf(family)} />
+            {family.email === null && <EmailInvitation />}
+            <CardGrid>
+              <View key="family" style={styles.column}>
+                <FamilyGroup family={family} />
+                <NotificationsGroup family={family} />
+              </View>
+              <View key="parent" style={styles.column}>
+                <AccountGroup family={family} />
+                <HelpGroup />
+                <LeavingGroup family={family} />
+              </View>
+            </CardGrid>
+          </>
         )}
       </QueryView>
       {!query.data && <LeavingGroup />}

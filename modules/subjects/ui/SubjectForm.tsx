@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { SubjectDrawing } from '@/components/art/SubjectDrawing';
 import { FormField } from '@/components/forms/FormField';
 import { FormScreen } from '@/components/forms/FormScreen';
 import { Card } from '@/components/layout/Card';
@@ -46,6 +47,7 @@ export function SubjectForm({ subject }: Props) {
     <FormScreen
       title={t(subject ? 'form.editTitle' : 'form.addTitle')}
       back="/parent/subjects"
+      picture={<SubjectDrawing subjectKey={null} size={80} />}
       unsaved={formState.isDirty}
       saving={save.isPending}
       done={save.isSuccess || remove.isSuccess}
