@@ -16,7 +16,7 @@ const MARGIN = 8;
  */
 export function useFollowNewest(index: number, enabled: boolean) {
   const list = useRef<FlashListRef<ChatMessage>>(null);
-  const view = useRef({ height: 0, contentHeight: 0, following: true });
+  const view = useRef({ height: 0, contentHeight: 0, following: true, readToEnd: false });
   const lastScroll = useRef({ offset: 0, end: 0 });
   const [indexAtOpening] = useState(index);
   const animated = !useReducedMotion() && index !== indexAtOpening;
@@ -27,7 +27,7 @@ export function useFollowNewest(index: number, enabled: boolean) {
 
   function restingOffset() {
     const end = view.current.contentHeight - view.current.height;
-    const newest = list.current?.getLayout(index)?.y ?? end;
+    const newest = view.current.readToEnd ? end : (list.current?.getLayout(index)?.y ?? end);
     return Math.max(0, Math.min(end, newest + (list.current?.getFirstItemOffset() ?? 0) - MARGIN));
   }
 
@@ -46,6 +46,7 @@ export function useFollowNewest(index: number, enabled: boolean) {
       ref: list,
       onContentSizeChange: (_width: number, height: number) => {
         view.current.contentHeight = height;
+        view.current.readToEnd = false;
         follow();
       },
       onScrollBeginDrag: () => {
@@ -57,6 +58,9 @@ export function useFollowNewest(index: number, enabled: boolean) {
         // The list also slips back by itself, whenever its end moves.
         const byReader = offset < lastScroll.current.offset && end === lastScroll.current.end;
         lastScroll.current = { offset, end };
+        // A reply ends in its question, which the opening keyboard must not push out of sight.
+        view.current.readToEnd ||=
+          offset >= view.current.contentHeight - view.current.height - MARGIN;
 
         if (offset >= restingOffset() - SLACK) view.current.following = true;
         else if (byReader && offset < end - SLACK) view.current.following = false;

@@ -9,14 +9,14 @@ import type { Session } from '@/schemas/sessions';
 import { attemptsOf } from '../../logic/chat';
 import { Meter } from './Meter';
 import { ShowMeButton } from './ShowMeButton';
-import { useIsCramped } from './useIsCramped';
+import { useKeyboardCrowdsOut } from './useKeyboardCrowdsOut';
 
 type Props = { session: Session; waiting: boolean; onReveal: () => void };
 
 export function Progress({ session, waiting, onReveal }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('tutor', { keyPrefix: 'progress' });
-  const cramped = useIsCramped();
+  const cramped = useKeyboardCrowdsOut('extras');
   const { used, limit, left } = attemptsOf(session);
   const { hintLevel, canReveal } = session;
 

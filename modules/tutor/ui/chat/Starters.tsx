@@ -8,7 +8,7 @@ import type { LessonLanguage } from '@/schemas/languages';
 import { editDraft, useDraft, type DraftPlace } from '@/state/drafts';
 
 import { STARTERS } from '../../logic/lesson-languages';
-import { useIsCramped } from './useIsCramped';
+import { useKeyboardCrowdsOut } from './useKeyboardCrowdsOut';
 
 type Props = { place: DraftPlace; language: LessonLanguage; waiting: boolean; onSend: () => void };
 
@@ -21,7 +21,7 @@ const CHIPS = [
 export function Starters({ place, language, waiting, onSend }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('tutor');
-  const cramped = useIsCramped();
+  const cramped = useKeyboardCrowdsOut('extras');
   const draft = useDraft(place);
   if (cramped) return null;
   // Their room is kept, or the chat would jump at the first letter and at every reply.

@@ -18,6 +18,7 @@ import { NextSteps } from './NextSteps';
 import { Progress } from './Progress';
 import { Starters } from './Starters';
 import { Thinking } from './Thinking';
+import { useKeyboardCrowdsOut } from './useKeyboardCrowdsOut';
 
 type Props = { chat: Chat };
 
@@ -25,6 +26,7 @@ export function TutorChat({ chat }: Props) {
   const styles = useStyles();
   const { subject, session, messages } = chat;
   const online = useIsOnline();
+  const headerHidden = useKeyboardCrowdsOut('header');
   const place = useDraftPlace('chat', session.id);
   const { sender, reveal, finish } = useChatActions(place, chat);
   const outgoing = useOutgoing(place);
@@ -55,12 +57,14 @@ export function TutorChat({ chat }: Props) {
     <Screen
       scroll={false}
       header={
-        <>
-          <SubjectHeader subject={subject} actions={open && <DoneButton finish={finish} />} />
-          {open && (
-            <Progress session={session} waiting={thinking || !online} onReveal={showAnswer} />
-          )}
-        </>
+        !headerHidden && (
+          <>
+            <SubjectHeader subject={subject} actions={open && <DoneButton finish={finish} />} />
+            {open && (
+              <Progress session={session} waiting={thinking || !online} onReveal={showAnswer} />
+            )}
+          </>
+        )
       }
       footer={
         <View style={styles.footer}>

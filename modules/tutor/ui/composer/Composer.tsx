@@ -46,6 +46,7 @@ export function Composer({ place, subjectKey, send }: Props) {
     editDraft(place, { text: typed });
   });
 
+  const notice = problem && <DeviceNotice problem={problem} onClose={() => setProblem(null)} />;
   const keys = dictation.listening ? (
     <Listening />
   ) : (
@@ -53,7 +54,7 @@ export function Composer({ place, subjectKey, send }: Props) {
   );
   return (
     <View style={styles.composer}>
-      {problem && <DeviceNotice problem={problem} onClose={() => setProblem(null)} />}
+      {!roomy && notice}
       {draft?.photo && <PhotoPreview photo={draft.photo} onRemove={photo.remove} />}
       <View style={styles.row}>
         <DraftField
@@ -79,6 +80,7 @@ export function Composer({ place, subjectKey, send }: Props) {
       </View>
       <LengthNote text={text} />
       {roomy && keys}
+      {roomy && notice}
       <View style={[styles.row, roomy && styles.wrapping]}>
         <PhotoButton roomy={roomy} onPick={photo.pick} />
         <DictationButtons

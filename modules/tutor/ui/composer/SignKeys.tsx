@@ -1,4 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 
@@ -12,7 +13,7 @@ import { SIGNS, signsFor } from '../../logic/signs';
 
 type Props = { subjectKey: SubjectKey | null; onPress: (sign: string) => void };
 
-export function SignKeys({ subjectKey, onPress }: Props) {
+export const SignKeys = memo(function SignKeys({ subjectKey, onPress }: Props) {
   const styles = useStyles();
   const { colors } = useTheme();
   const { t } = useTranslation('tutor');
@@ -58,7 +59,7 @@ export function SignKeys({ subjectKey, onPress }: Props) {
       />
     </View>
   );
-}
+});
 
 const useStyles = makeStyles(({ colors, size, space, radius }) => ({
   frame: { flexShrink: 1 },

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import type { TextInputInstance, TextInputSelectionChangeEvent } from 'react-native';
 
 import { insertSign, type Selection } from '../../logic/draft';
@@ -14,12 +14,17 @@ export function useCursor(text: string, onChange: (text: string) => void) {
     if (placed) ref.current?.focus();
   }, [placed]);
 
-  function insert(sign: string) {
-    const next = insertSign(text, sign, cursor.current);
+  // `insert` keeps its identity, so that the keys aren't drawn again at every letter.
+  const latest = useRef({ text, onChange });
+  useEffect(() => {
+    latest.current = { text, onChange };
+  });
+  const insert = useCallback((sign: string) => {
+    const next = insertSign(latest.current.text, sign, cursor.current);
     cursor.current = { start: next.cursor, end: next.cursor };
     setPlaced({ text: next.text, selection: cursor.current });
-    onChange(next.text);
-  }
+    latest.current.onChange(next.text);
+  }, []);
 
   const field = {
     ref,
