@@ -6,7 +6,6 @@ import { CardGrid } from '@/components/layout/CardGrid';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/i18n/useFormat';
 import { makeStyles } from '@/lib/theme';
-import { listedAt } from '@/modules/transcripts/logic/session-facts';
 import { SessionCard } from '@/modules/transcripts/ui/SessionCard';
 import type { SessionDetails } from '@/schemas/transcripts';
 
@@ -31,7 +30,7 @@ export function NeededHelp({ sessions }: Props) {
           <SessionCard
             key={session.id}
             session={session}
-            when={format.date(listedAt(session))}
+            when={format.weekday(session.startedAt)}
             onPress={() => router.navigate(`/parent/transcript/${session.id}`)}
           />
         ))}
