@@ -21,7 +21,7 @@ export const privacy: LegalDocument = {
         points: [
           'The name you chose, the attempt limit, the lesson language, and the grade if you give it. A nickname works as well as a name.',
           'A salted hash of the PIN, never the PIN itself, and the count of wrong tries.',
-          'Each session: its messages, photos, times and outcome, any safety flags, and the weekly totals.',
+          'Each session: its messages, photos, times and outcome, any safety flags, the device’s country setting (to choose a helpline), and the weekly totals.',
           'Photos lose their location and all other metadata before they are stored.',
           'No audio. Dictation reaches us only as text.',
         ],
@@ -81,7 +81,7 @@ export const privacy: LegalDocument = {
         points: [
           'Ім’я, яке ви вказали, кількість спроб, мову занять і клас, якщо ви його зазначили. Замість імені можна вказати прізвисько.',
           'Хеш PIN-коду із сіллю (сам PIN-код — ніколи) і кількість невдалих спроб входу.',
-          'Кожне заняття: повідомлення, фото, час, результат і позначки безпеки, а також тижневі підсумки.',
+          'Кожне заняття: повідомлення, фото, час, результат, позначки безпеки й країну з налаштувань пристрою (щоб вибрати лінію довіри), а також тижневі підсумки.',
           'Перед збереженням ми видаляємо з фото місце зйомки та всі інші метадані.',
           'Жодних аудіозаписів. Надиктоване надходить до нас лише як текст.',
         ],
