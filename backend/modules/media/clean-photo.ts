@@ -9,10 +9,10 @@ sharp.unblock({
   operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'],
 });
 
-// Two photos at a time, on a thread each, leave cores and memory to the children who are chatting.
+// One photo at a time, on one thread, leaves cores and memory to the children who are chatting.
 sharp.cache(false);
 sharp.concurrency(1);
-const inTurn = pLimit(2);
+const inTurn = pLimit(1);
 
 function throwUnreadable(error: unknown): never {
   const isOtherFormat = (error as Error).message.includes('unsupported image format');

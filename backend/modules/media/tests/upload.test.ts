@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { rename, rm, writeFile } from 'node:fs/promises';
+import { request } from 'node:http';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { PHOTO } from '../../../../schemas/limits.ts';
@@ -84,6 +86,28 @@ test.each([
 ])('%s is refused with %i and %s', async (_, status, reason, make) => {
   const reply = await uploadPhoto(child, await make());
   expect([reply.status, reply.body.error?.reason]).toEqual([status, reason]);
+});
+
+test('uploads on slow lines hold no other back, and still arrive', async () => {
+  const form = new FormData();
+  form.append('file', new Blob([jpeg]));
+  const encoded = new Response(form);
+  const bytes = await encoded.bytes();
+  const headers = {
+    Authorization: `Bearer ${child.token}`,
+    'Content-Type': encoded.headers.get('Content-Type'),
+    'Content-Length': bytes.length,
+  };
+  const slow = [1, 2, 3, 4].map(() => request(`${backend.url}/media`, { method: 'POST', headers }));
+  await Promise.all(
+    slow.map((upload) => new Promise((sent) => upload.write(bytes.subarray(0, 100), sent)))
+  );
+
+  expect((await uploadPhoto(child, jpeg)).status).toBe(201);
+  for (const upload of slow) {
+    const [response] = await once(upload.end(bytes.subarray(100)), 'response');
+    expect(response.resume().statusCode).toBe(201);
+  }
 });
 
 test('a request without a file names the field', async () => {
