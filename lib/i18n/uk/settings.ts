@@ -4,7 +4,7 @@ import type { Ukrainian } from '../ukrainian';
 
 export const settings: Ukrainian<'settings'> = {
   groups: { family: 'Родина', account: 'Акаунт', help: 'Допомога та приватність' },
-  codeHint: 'Діти входять за цим кодом і власним PIN-кодом.',
+  codeHint: 'Щоб увійти, дитина вводить цей код, а потім свій PIN-код.',
   newCode: {
     label: 'Створити новий код',
     description: 'Якщо цей дізнався хтось чужий',

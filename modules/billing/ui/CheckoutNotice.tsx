@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
@@ -11,7 +12,9 @@ type Props = { checkout: Checkout };
 
 export function CheckoutNotice({ checkout: { busy, setback, error, retry } }: Props) {
   const { t } = useTranslation(['billing', 'common']);
-  if (busy) return null;
+  // Settings stays mounted under the purchase screen, and would announce its purchase as held.
+  const covered = !useIsFocused();
+  if (busy || covered) return null;
   if (retry) {
     return (
       <Notice

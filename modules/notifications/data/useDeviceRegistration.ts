@@ -21,12 +21,11 @@ export function useDeviceRegistration() {
   useCatchUp(
     useCallback(
       async (outdated) => {
-        if (permission === 'granted') {
-          const issued = await push.getToken();
-          if (issued.status === 'ready' && !outdated.aborted) await push.register(issued.token);
-        } else if (permission) {
-          await api.devices.$delete();
-        }
+        if (!permission) return;
+        // Asked afresh: on a return from the system's prompt or settings, ours is out of date.
+        if ((await push.getPermission()) !== 'granted') return api.devices.$delete();
+        const issued = await push.getToken();
+        if (issued.status === 'ready' && !outdated.aborted) return push.register(issued.token);
       },
       [push, permission]
     )
