@@ -1,16 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorNotice } from '@/components/feedback/ErrorNotice';
-import { Button } from '@/components/forms/Button';
-import { DiscardGuard } from '@/components/forms/DiscardGuard';
-import { Header } from '@/components/layout/Header';
-import { Screen } from '@/components/layout/Screen';
+import { FormScreen } from '@/components/forms/FormScreen';
 import { isApiError } from '@/lib/api';
 import { useErrorMessage } from '@/lib/i18n/useErrorMessage';
-import { goBack } from '@/lib/navigation';
 import type { Child } from '@/schemas/children';
 import { showToast } from '@/state/toast';
 
@@ -24,7 +18,7 @@ import { TutoringFields } from './TutoringFields';
 type Props = { child?: Child };
 
 export function ChildForm({ child }: Props) {
-  const { t } = useTranslation(['children', 'common']);
+  const { t } = useTranslation('children');
   const errorMessage = useErrorMessage();
   const save = useSaveChild(child);
   const remove = useDeleteChild();
@@ -32,12 +26,6 @@ export function ChildForm({ child }: Props) {
     resolver: zodResolver(childFormSchema(child)),
     defaultValues: initialValues(child),
   });
-
-  // Leaves from an effect, so that the guard below has already let go.
-  const done = save.isSuccess || remove.isSuccess;
-  useEffect(() => {
-    if (done) goBack('/parent');
-  }, [done]);
 
   const submit = handleSubmit(async (entry) => {
     try {
@@ -50,14 +38,14 @@ export function ChildForm({ child }: Props) {
   const pinError = isApiError(save.error, 'pin_taken') ? errorMessage(save.error) : undefined;
 
   return (
-    <Screen
-      header={<Header title={t(child ? 'form.editTitle' : 'form.addTitle')} back="/parent" />}
-      footer={
-        <>
-          {!pinError && <ErrorNotice error={save.error} />}
-          <Button label={t('common:save')} busy={formState.isSubmitting || done} onPress={submit} />
-        </>
-      }
+    <FormScreen
+      title={t(child ? 'form.editTitle' : 'form.addTitle')}
+      back="/parent"
+      unsaved={formState.isDirty}
+      saving={formState.isSubmitting}
+      done={save.isSuccess || remove.isSuccess}
+      error={pinError ? null : save.error}
+      onSave={submit}
     >
       <ProfileFields
         control={control}
@@ -67,7 +55,6 @@ export function ChildForm({ child }: Props) {
       />
       <TutoringFields control={control} />
       {child && <DeleteChildButton child={child} remove={remove} />}
-      <DiscardGuard unsaved={formState.isDirty && !done} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -10,6 +10,8 @@ import { Screen } from '@/components/layout/Screen';
 import { useIsTablet } from '@/lib/theme';
 import { useRefresh } from '@/lib/useRefresh';
 import { familyQuery } from '@/modules/auth/data/useFamily';
+import { PlanReminder } from '@/modules/billing/ui/PlanReminder';
+import { NotificationInvitation } from '@/modules/notifications/ui/NotificationInvitation';
 import { alertsQuery } from '@/modules/transcripts/data/useAlerts';
 import { SafetyAlerts } from '@/modules/transcripts/ui/SafetyAlerts';
 
@@ -74,6 +76,8 @@ export function ChildrenScreen() {
       >
         {(children) => (
           <>
+            <PlanReminder />
+            <NotificationInvitation />
             <CardGrid>
               {children.map((child) => (
                 <ChildCard key={child.id} child={child} />
