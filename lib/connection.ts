@@ -32,6 +32,17 @@ export function watchConnection(): () => void {
   };
 }
 
+/** Runs a task now, on reconnecting and on returning to the app. Returns the undo. */
+export function catchUp(task: () => Promise<unknown>): () => void {
+  const runIf = (possible: boolean) => {
+    // The next run makes up for one that failed.
+    if (possible) task().catch(() => undefined);
+  };
+  runIf(true);
+  const subscriptions = [onlineManager.subscribe(runIf), focusManager.subscribe(runIf)];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}
+
 const subscribe = (onChange: () => void) => onlineManager.subscribe(onChange);
 
 export const isOnline = () => onlineManager.isOnline();

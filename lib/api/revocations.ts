@@ -1,5 +1,4 @@
-import { focusManager, onlineManager } from '@tanstack/react-query';
-
+import { catchUp } from '@/lib/connection';
 import type { SecureStore } from '@/lib/services';
 
 import { api, isApiError } from '.';
@@ -33,10 +32,5 @@ export async function revoke(store: SecureStore, token: string) {
 
 /** Sends waiting revocations now, on reconnecting and on returning to the app. Returns the undo. */
 export function watchRevocations(store: SecureStore): () => void {
-  const sendIf = (possible: boolean) => {
-    if (possible) void sendPending(store);
-  };
-  sendIf(true);
-  const subscriptions = [onlineManager.subscribe(sendIf), focusManager.subscribe(sendIf)];
-  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return catchUp(() => sendPending(store));
 }
