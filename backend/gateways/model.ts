@@ -34,7 +34,10 @@ const jsonObjectSetting = z.string().transform((text, context) => {
 export const modelSettingsSchema = z.object({
   MODEL_URL: z.url({ protocol: /^https?$/, error: 'an OpenAI-compatible address, ending in /v1' }),
   MODEL_NAME: z.string("the model's name at that address"),
-  MODEL_KEY: z.string().optional(),
+  MODEL_KEY: z
+    .string('the key alone, with no spaces or quotes')
+    .regex(/^[!-~]+$/)
+    .optional(),
   MODEL_MAX_TOKENS: wholeNumberSetting(100, 200_000).default(4000),
   MODEL_MAX_TOKENS_FIELD: z
     .enum(['max_completion_tokens', 'max_tokens'], 'max_completion_tokens or max_tokens')

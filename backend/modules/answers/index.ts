@@ -4,6 +4,7 @@ export {
   isBareValue,
   isClaimByItself,
   isGuessList,
+  lacksValue,
   sameAnswer,
 } from './checker/claims.ts';
 export { leaksAnswer, statesAnswer } from './guard/leaks-answer.ts';

@@ -61,7 +61,6 @@ export function fixQuestion(lesson: Lesson, message: ChildMessage, json: Opening
     .slice(-3)
     .map(({ text }) => text)
     .join('\n')
-    .toWellFormed()
     .trim();
   const restated = {
     ...withoutAppendedAnswer(

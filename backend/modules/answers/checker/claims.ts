@@ -114,6 +114,13 @@ export function isBareValue(key: AnswerKey, text: string): boolean {
   );
 }
 
+/** Whether the answer is a value and the message, read to its end, holds no value at all. */
+export function lacksValue(key: AnswerKey, text: string): boolean {
+  if (key.kind !== 'number' || text.length > MAX_CLAIM_LENGTH) return false;
+  const { context, answer, choice } = expectationOf(key);
+  return !choice && answer.results.length > 0 && read(text, context).amounts.length === 0;
+}
+
 function splitList(message: Reading): Reading[] {
   return splitReading(
     message,

@@ -17,6 +17,7 @@ export const de: FixedTexts = {
   verdicts: {
     right: 'Ja, das stimmt! Du hast es herausgefunden. Gut gemacht!',
     wrong: 'Noch nicht ganz, aber bleib dran.',
+    noAnswer: 'Ich sehe deine Antwort noch nicht.',
     repeated: 'Diese Antwort hast du schon versucht. Schauen wir anders darauf.',
     guessing:
       'Das sind mehrere Vermutungen zugleich. Wähle die Antwort, an die du glaubst, und sag mir, warum.',

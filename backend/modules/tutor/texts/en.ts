@@ -17,6 +17,7 @@ export const en: FixedTexts = {
   verdicts: {
     right: 'Yes, that’s right! You worked it out. Well done!',
     wrong: 'Not quite yet, but keep going.',
+    noAnswer: 'I don’t see your answer yet.',
     repeated: 'You’ve tried that answer already, so let’s look at it another way.',
     guessing: 'That’s several guesses at once. Pick the answer you believe in and tell me why.',
   },

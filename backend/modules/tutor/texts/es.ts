@@ -16,6 +16,7 @@ export const es: FixedTexts = {
   verdicts: {
     right: '¡Sí, eso es! Lo has conseguido. ¡Muy bien!',
     wrong: 'Todavía no, pero sigue intentándolo.',
+    noAnswer: 'Todavía no veo tu respuesta.',
     repeated: 'Ya has probado esa respuesta, así que mirémoslo de otra forma.',
     guessing: 'Son varias respuestas a la vez. Elige la que más te convenza y dime por qué.',
   },

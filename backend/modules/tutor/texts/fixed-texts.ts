@@ -10,7 +10,7 @@ export type FixedTexts = {
   localEmergency: string;
   photoRead: (question: string) => string;
   answerLabel: string;
-  verdicts: { right: string; wrong: string; repeated: string; guessing: string };
+  verdicts: { right: string; wrong: string; repeated: string; guessing: string; noAnswer: string };
   /** Questions that help with any task. They hold no number, since it could be the answer. */
   nudges: [string, ...string[]];
   /** Said before and after a nudge that has been used, so that no reply comes twice. */

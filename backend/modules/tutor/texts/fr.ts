@@ -18,6 +18,7 @@ export const fr: FixedTexts = {
   verdicts: {
     right: 'Oui, c’est ça ! Tu as trouvé. Bravo !',
     wrong: 'Pas tout à fait, mais continue.',
+    noAnswer: 'Je ne vois pas encore ta réponse.',
     repeated: 'Tu as déjà essayé cette réponse, alors regardons autrement.',
     guessing:
       'Cela fait plusieurs réponses à la fois. Choisis celle à laquelle tu crois et dis-moi pourquoi.',

@@ -15,6 +15,7 @@ export const it: FixedTexts = {
   verdicts: {
     right: 'Sì, è giusto! Ce l’hai fatta. Ottimo lavoro!',
     wrong: 'Non ancora, ma non mollare.',
+    noAnswer: 'Non vedo ancora la tua risposta.',
     repeated: 'Hai già provato questa risposta, quindi cambiamo punto di vista.',
     guessing: 'Sono più risposte insieme. Scegli quella che ti convince e dimmi perché.',
   },

@@ -16,6 +16,7 @@ export const pl: FixedTexts = {
   verdicts: {
     right: 'Tak, zgadza się! Udało ci się. Świetna robota!',
     wrong: 'Jeszcze nie, ale próbuj dalej.',
+    noAnswer: 'Nie widzę jeszcze twojej odpowiedzi.',
     repeated: 'Ta odpowiedź już była, więc spójrzmy na to inaczej.',
     guessing: 'To kilka odpowiedzi naraz. Wybierz tę, która cię przekonuje, i powiedz dlaczego.',
   },

@@ -1,6 +1,6 @@
 import { ATTEMPT_LIMIT } from '../../../../schemas/limits.ts';
 import type { Judged } from '../../../../schemas/sessions.ts';
-import { checkAnswer, isBareValue, readTask, sameAnswer } from '../../answers/index.ts';
+import { checkAnswer, isBareValue, lacksValue, readTask, sameAnswer } from '../../answers/index.ts';
 import { keyFromModel } from '../answer-key.ts';
 import { wrongClaims, type ChildMessage, type KeyedLesson, type LessonKey } from '../lesson.ts';
 import type { TurnJson } from '../model-json.ts';
@@ -13,7 +13,7 @@ type Settled = {
   judged: Judged;
   claim: string | null;
   /** Why the model's reply, written for another verdict, must not be shown. */
-  overruled?: 'right' | 'wrong' | 'repeated' | 'guessing';
+  overruled?: 'right' | 'wrong' | 'repeated' | 'guessing' | 'noAnswer';
 };
 
 type Evidence = { message: ChildMessage; checked: Checked; model: TurnJson };
@@ -40,6 +40,9 @@ async function weigh(ask: Ask, lesson: KeyedLesson, evidence: Evidence): Promise
 
   if (model.judged !== 'correct') {
     return verdict === 'right' ? { judged: 'correct', claim, overruled: 'right' } : agreed;
+  }
+  if (claim === null && !message.imageKey && lacksValue(key, message.text)) {
+    return { judged: 'not_attempt', claim, overruled: 'noAnswer' };
   }
   if (verdict === 'unknown' && isOnlyAStep(key, message.text, claim)) {
     return { judged: 'not_attempt', claim: null };
