@@ -39,6 +39,9 @@ export const wholeNumberSetting = (min: number, max: number) => {
   return z.coerce.number(error).int(error).min(min, error).max(max, error);
 };
 
+export const isLoopback = (url: string) =>
+  ['127.0.0.1', 'localhost', '[::1]'].includes(new URL(url).hostname);
+
 export const USUAL_DATABASE_TIMEOUT_MS = 15_000;
 
 const DATABASE_ADDRESS =

@@ -1,13 +1,11 @@
 import { createConnection, type ConnectionOptions } from 'mysql2/promise';
+import { isLoopback } from '../settings.ts';
 import { StartupError } from '../startup.ts';
 
-const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]'];
 const MAKE_USER =
   "CREATE USER askling@'127.0.0.1' IDENTIFIED BY 'askling'; GRANT ALL ON `askling%`.* TO askling@'127.0.0.1';";
 
 export const databaseName = (url: string) => new URL(url).pathname.slice(1);
-
-const isLoopback = (url: string) => LOOPBACK.includes(new URL(url).hostname);
 
 export const connectionOptions = (url: string): ConnectionOptions => ({
   uri: url,

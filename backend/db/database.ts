@@ -27,12 +27,6 @@ const DEADLOCK_TRIES = 4;
 const codeOf = (error: unknown) => (error as QueryError).code;
 export const isDuplicate = (error: unknown) => codeOf(error) === 'ER_DUP_ENTRY';
 
-/** For a JSON column that holds words. MySQL refuses one with half of a character in it. */
-export const toJson = (content: unknown) =>
-  JSON.stringify(content, (_, part: unknown) =>
-    typeof part === 'string' ? part.toWellFormed() : part
-  );
-
 function rethrow(error: unknown): never {
   if (isOutage(error as QueryError)) throw new Outage(error);
   if (codeOf(error) === 'ER_NO_REFERENCED_ROW_2') {

@@ -2,6 +2,7 @@ import { createTransport } from 'nodemailer';
 import { z } from 'zod';
 import { SECOND } from '../clock.ts';
 import { ApiError } from '../errors.ts';
+import { isLoopback } from '../settings.ts';
 
 /** Plain text only, so nothing that a user typed can become markup. */
 export type Mail = { to: string; subject: string; text: string; replyTo?: string };
@@ -15,9 +16,11 @@ export const mailSettingsSchema = z.object({
 });
 
 export function createSmtpMailer(settings: z.infer<typeof mailSettingsSchema>): Mailer {
-  // A parent waits for the sign-in mail, and the defaults are minutes long.
   const transport = createTransport({
     url: settings.SMTP_URL,
+    // Otherwise a server that offers no STARTTLS would be sent the password in the clear.
+    requireTLS: new URL(settings.SMTP_URL).password !== '' && !isLoopback(settings.SMTP_URL),
+    // A parent waits for the sign-in mail, and the defaults are minutes long.
     connectionTimeout: 8 * SECOND,
     greetingTimeout: 8 * SECOND,
     socketTimeout: 12 * SECOND,
