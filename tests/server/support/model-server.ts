@@ -1,6 +1,6 @@
-import { once } from 'node:events';
-import { createServer } from 'node:http';
-import { json } from 'node:stream/consumers';
+import { serveModel } from '../../../dev/backend/model-endpoint.ts';
+
+export { completion } from '../../../dev/backend/model-endpoint.ts';
 
 /** A model's JSON for "2x+3=11, find x". */
 export const openingJson = (fields = {}) => ({
@@ -34,54 +34,23 @@ export const turnJson = (fields = {}) => ({
   ...fields,
 });
 
-/** A 200 whose message holds `content`, for replies that are not clean JSON. */
-export const completion = (content, choice = {}) =>
-  Response.json({
-    choices: [{ finish_reason: 'stop', message: { role: 'assistant', content }, ...choice }],
-    usage: { prompt_tokens: 100, completion_tokens: 20 },
-  });
-
 const byDefault = (call) => (call.isOpening ? openingJson() : turnJson());
 
-function describeCall(request, body) {
-  const system = body.messages[0].content;
-  const { content } = body.messages.at(-1);
-  const parts = Array.isArray(content) ? content : [{ text: content }];
-  return {
-    path: request.url,
-    headers: request.headers,
-    body,
-    system,
-    isOpening: body.response_format.json_schema.name === 'tutor_opening',
-    isReveal: /^Mode: reveal$/m.test(system),
-    text: parts.find((part) => part.text)?.text ?? '',
-    photoUrl: parts.find((part) => part.image_url)?.image_url.url,
-  };
-}
-
 /**
- * An OpenAI-compatible endpoint on loopback. Each call takes the next reply given to `next`, or
- * else `script`. A reply is the model's JSON, a whole Response, or a function of the call that
- * gives either, at once or later. Spread `environment` into a backend's settings.
+ * A model endpoint where each call takes the next reply given to `next`, or else `script`. A reply
+ * is the model's JSON, a whole Response, or a function of the call that gives either.
  */
 export async function startModelServer(script = byDefault) {
   const queued = [];
   const calls = [];
-  const server = createServer(async (request, response) => {
-    const call = describeCall(request, await json(request));
+  const endpoint = await serveModel((call) => {
     calls.push(call);
     const scripted = queued.shift() ?? model.script;
-    const result = await (typeof scripted === 'function' ? scripted(call) : scripted);
-    const reply = result instanceof Response ? result : completion(JSON.stringify(result));
-    response.writeHead(reply.status, Object.fromEntries(reply.headers)).end(await reply.text());
+    return typeof scripted === 'function' ? scripted(call) : scripted;
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
 
   const model = {
-    environment: {
-      MODEL_URL: `http://127.0.0.1:${server.address().port}/v1`,
-      MODEL_NAME: 'scripted',
-    },
+    ...endpoint,
     calls,
     script,
     next: (...replies) => queued.push(...replies),
@@ -97,10 +66,6 @@ export async function startModelServer(script = byDefault) {
     reset() {
       queued.length = calls.length = 0;
       model.script = script;
-    },
-    async close() {
-      server.closeAllConnections();
-      await server[Symbol.asyncDispose]();
     },
   };
   return model;

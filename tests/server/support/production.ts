@@ -1,50 +1,8 @@
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { join } from 'node:path';
-import { createInterface } from 'node:readline';
-import { readEnvironment, ROOT } from '../../../backend/settings.ts';
+import { launch } from '../../../dev/backend/production-process.ts';
 import { createScratch } from '../../../dev/backend/scratch.ts';
 import { createClient } from './client.ts';
 import { startModelServer } from './model-server.ts';
 import { startSmtpServer } from './smtp-server.ts';
-
-/** A blank value hides the same name in `.env`, so a developer's own services are never called. */
-const blankSettings = () =>
-  Object.fromEntries(Object.keys(readEnvironment()).map((name) => [name, '']));
-
-/** The production entry as a child process. `output` gathers the lines of both its streams. */
-function launch(environment, { root = ROOT, nodeOptions = [] } = {}) {
-  const child = spawn(process.execPath, [...nodeOptions, join(root, 'backend/main.ts')], {
-    stdio: ['ignore', 'pipe', 'pipe'],
-    env: {
-      ...(root === ROOT && blankSettings()),
-      NODE_COMPILE_CACHE: join(ROOT, 'node_modules/.cache/node'),
-      ...environment,
-    },
-  });
-  const output = [];
-  const address = Promise.withResolvers();
-  for (const input of [child.stdout, child.stderr]) {
-    createInterface({ input }).on('line', (line) => {
-      output.push(line);
-      if (line.includes('"msg":"listening"')) address.resolve(JSON.parse(line).url);
-    });
-  }
-  const exited = once(child, 'close').then(([code, signal]) => code ?? signal);
-
-  return {
-    pid: child.pid,
-    output,
-    /** The exit code, or the signal that ended it. */
-    exited,
-    /** Its address, or undefined if it ended first. */
-    listening: Promise.race([address.promise, exited.then(() => undefined)]),
-    kill(signal = 'SIGKILL') {
-      child.kill(signal);
-      return exited;
-    },
-  };
-}
 
 /** An empty database, a mail server and a model, and any number of production backends on them. */
 export async function createDeployment(modelScript?) {
