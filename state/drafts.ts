@@ -3,7 +3,7 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 
-import type { LocalPhoto } from '@/lib/services';
+import type { LocalPhoto, Photos } from '@/lib/services';
 
 export type DraftPhoto = LocalPhoto & { id: string };
 
@@ -106,14 +106,20 @@ export function settleOutgoing(place: DraftPlace, fate: 'delivered' | 'failed') 
   put(key, fate === 'failed' ? reunite(sent, draft) : draft, undefined);
 }
 
-/** Drops and returns the drafts that the server did store, although its reply never came. */
-export function dropDelivered(messageIds: string[]): Draft[] {
-  return Object.entries(useDrafts.getState().drafts).flatMap(([key, draft]) => {
-    if (!draft || !messageIds.includes(draft.id)) return [];
+function drop(photos: Photos, isDone: (key: string, draft: Draft) => boolean) {
+  for (const [key, draft] of Object.entries(useDrafts.getState().drafts)) {
+    if (!draft || !isDone(key, draft)) continue;
     put(key, undefined, read(key).sent);
-    return [draft];
-  });
+    if (draft.photo) photos.discard(draft.photo);
+  }
 }
+
+/** Drops the drafts that the server did store, although its reply never came. */
+export const dropDelivered = (messageIds: string[], photos: Photos) =>
+  drop(photos, (_key, { id }) => messageIds.includes(id));
+
+export const forgetDraftsOf = (childIds: string[], photos: Photos) =>
+  drop(photos, (key) => childIds.some((childId) => key.startsWith(`${childId}/`)));
 
 export const getAwaitingPhoto = () => useDrafts.getState().awaitingPhoto;
 

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +8,7 @@ import { Chip } from '@/components/forms/Chip';
 import { ChipRow } from '@/components/forms/ChipRow';
 import { Text } from '@/components/Text';
 import { api, unwrap } from '@/lib/api';
+import { useAction } from '@/lib/useAction';
 import { REPORT_PROBLEMS, type Report } from '@/schemas/support';
 import { showToast } from '@/state/toast';
 
@@ -17,7 +17,7 @@ type Props = Omit<Report, 'problem'> & { onClose: () => void };
 export function ReportSheet({ onClose, ...reply }: Props) {
   const { t } = useTranslation('chat', { keyPrefix: 'report' });
   const [problem, setProblem] = useState<Report['problem']>();
-  const report = useMutation({
+  const report = useAction({
     mutationFn: (json: Report) => unwrap(api.reports.$post({ json })),
     onSuccess: () => {
       showToast(t('sent'));
@@ -46,7 +46,7 @@ export function ReportSheet({ onClose, ...reply }: Props) {
         icon="flag"
         disabled={!problem}
         busy={report.isPending}
-        onPress={() => problem && report.mutate({ ...reply, problem })}
+        onPress={() => problem && report.run({ ...reply, problem })}
       />
     </Sheet>
   );

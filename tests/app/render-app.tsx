@@ -7,6 +7,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '@/components/AppProviders';
 import { queryClient } from '@/lib/query-client';
 import type { Family } from '@/schemas/family';
+import { forgetDraftsOf } from '@/state/drafts';
 import { usePreferences } from '@/state/preferences';
 import { SIGN_IN_KEY, signOut } from '@/state/sign-in';
 import { hideToast } from '@/state/toast';
@@ -42,6 +43,7 @@ afterEach(async () => {
   await cleanup();
   await signOut(fakeServices());
   queryClient.clear();
+  forgetDraftsOf([MIA.id], fakeServices().photos);
   hideToast();
   onlineManager.setOnline(true);
   await AsyncStorage.clear();

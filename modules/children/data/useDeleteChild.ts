@@ -1,6 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { api, isApiError, unwrap } from '@/lib/api';
+import { useServices } from '@/lib/services';
+import { forgetDraftsOf } from '@/state/drafts';
 
 async function deleteChild(id: string) {
   try {
@@ -13,12 +15,15 @@ async function deleteChild(id: string) {
 
 export function useDeleteChild() {
   const queryClient = useQueryClient();
+  const { photos } = useServices();
   return useMutation({
     mutationFn: deleteChild,
-    // Lists, transcripts and summaries are saved on the device. None may outlive the child.
-    onSuccess: (_, id) =>
-      queryClient.resetQueries({
+    // Drafts, lists, transcripts and summaries are saved on the device. None may outlive the child.
+    onSuccess: (_, id) => {
+      forgetDraftsOf([id], photos);
+      return queryClient.resetQueries({
         predicate: ({ state }) => JSON.stringify(state.data ?? null).includes(id),
-      }),
+      });
+    },
   });
 }

@@ -18,9 +18,8 @@ export function useChat(id: string) {
     queryKey: chatKey(id),
     queryFn: async (): Promise<Chat> => {
       const { session, messages } = await unwrap(api.sessions[':id'].$get({ param: { id } }));
-      for (const { photo } of dropDelivered(messages.map((message) => message.id))) {
-        if (photo) photos.discard(photo);
-      }
+      const storedIds = messages.map((message) => message.id);
+      dropDelivered(storedIds, photos);
       return { subject: session.subject, session, messages };
     },
     refetchInterval: ({ state }) => state.data?.session.status === 'active' && QUIET_REFRESH_MS,

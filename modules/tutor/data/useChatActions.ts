@@ -1,7 +1,8 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useQueryClient } from '@tanstack/react-query';
 
 import { api, isApiError, unwrap } from '@/lib/api';
 import { useServices } from '@/lib/services';
+import { useAction } from '@/lib/useAction';
 import type { Turn } from '@/schemas/sessions';
 import type { DraftPlace } from '@/state/drafts';
 
@@ -32,11 +33,11 @@ export function useChatActions(place: DraftPlace, chat: Chat) {
     }
   }
 
-  const reveal = useMutation({
+  const reveal = useAction({
     mutationFn: () => record(unwrap(session.reveal.$post({ param: { id } })).catch(blameSlowTutor)),
     onSuccess: () => haptics.play('tap'),
   });
-  const finish = useMutation({
+  const finish = useAction({
     mutationFn: () => unwrap(session.finish.$post({ param: { id } })),
     onSuccess: (finished) => saveChat({ ...latest(), session: finished }),
     onSettled: () => void queryClient.invalidateQueries({ queryKey }),

@@ -9,8 +9,6 @@ import { showToast } from '@/state/toast';
 export const profileQuery = queryOptions({
   queryKey: ['me'],
   queryFn: () => unwrap(api.me.$get()),
-  // Many parts read it. The subject picker refreshes it, and so does whatever changes it.
-  refetchOnMount: false,
 });
 
 export const useProfile = () => useQuery(profileQuery).data;

@@ -23,7 +23,7 @@ export function DoneButton({ finish }: Props) {
         cancelLabel={t('stop.cancel')}
         busy={finish.isPending}
         error={finish.error}
-        onConfirm={finish.mutate}
+        onConfirm={finish.run}
         onClose={() => {
           setAsking(false);
           finish.reset();

@@ -36,7 +36,7 @@ export function TutorChat({ chat }: Props) {
 
   function showAnswer() {
     sender.dismissError();
-    reveal.mutate();
+    reveal.run();
   }
 
   function afterMessages() {
