@@ -12,6 +12,7 @@ const NOT_FOR_PHONES = /^\/(dev|backend|scripts)\/|^(?!\/node_modules\/).*\/test
 
 // The Hermes compiler has no build for Linux on Arm.
 const HAS_BYTECODE = process.platform !== 'linux' || process.arch === 'x64';
+export const BUNDLE_FORMAT = HAS_BYTECODE ? 'Hermes bytecode' : 'JavaScript';
 
 const flatMapSchema = z.object({ sources: z.array(z.string()) });
 const sourceMapSchema = flatMapSchema.or(
@@ -33,13 +34,13 @@ export function sourceProblems(sources: string[]): string[] {
   return sources.includes(DEVICE_ADAPTERS) ? problems : [...problems, `lacks ${DEVICE_ADAPTERS}`];
 }
 
-/** Exports both production bundles, prints their sizes and returns their problems. */
-export function checkBundles(scratch: string): string[] {
+/** Exports the production bundles, each beside its source map. */
+export function exportBundles(scratch: string, platforms = PLATFORMS) {
   const output = path.join(scratch, 'bundles');
   runExpo(
     [
       'export',
-      ...PLATFORMS.map((platform) => `--platform=${platform}`),
+      ...platforms.map((platform) => `--platform=${platform}`),
       `--output-dir=${output}`,
       '--source-maps',
       ...(HAS_BYTECODE ? [] : ['--no-bytecode']),
@@ -48,14 +49,20 @@ export function checkBundles(scratch: string): string[] {
     { TMPDIR: scratch }
   );
 
-  return PLATFORMS.flatMap((platform) => {
+  return platforms.map((platform) => {
     const [mapFile] = globSync(path.join(output, '_expo/static/js', platform, '*.map'));
-    if (!mapFile) return [`The ${platform} bundle has no source map`];
+    if (!mapFile) throw new Error(`The ${platform} bundle has no source map`);
+    return { platform, mapFile, megabytes: statSync(mapFile.replace(/\.map$/, '')).size / 1e6 };
+  });
+}
 
+/** Prints the sizes of both production bundles, and returns their problems. */
+export function checkBundles(scratch: string): string[] {
+  return exportBundles(scratch).flatMap(({ platform, mapFile, megabytes }) => {
     const sources = sourcesOf(JSON.parse(readFileSync(mapFile, 'utf8')));
-    const megabytes = (statSync(mapFile.replace(/\.map$/, '')).size / 1e6).toFixed(2);
-    const format = HAS_BYTECODE ? 'Hermes bytecode' : 'JavaScript';
-    console.log(`${platform} bundle: ${megabytes} MB of ${format}, from ${sources.length} files`);
+    console.log(
+      `${platform} bundle: ${megabytes.toFixed(2)} MB of ${BUNDLE_FORMAT}, from ${sources.length} files`
+    );
     return sourceProblems(sources).map((problem) => `The ${platform} bundle ${problem}`);
   });
 }
