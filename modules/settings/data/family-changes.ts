@@ -1,8 +1,10 @@
 import { api, unwrap } from '@/lib/api';
 import { queryClient } from '@/lib/query-client';
+import type { Photos } from '@/lib/services';
 import { familyQuery, showSaved } from '@/modules/auth/data/useFamily';
 import type { EmailProof } from '@/schemas/auth';
 import type { Family, FamilyChanges } from '@/schemas/family';
+import { forgetDraftsOf } from '@/state/drafts';
 import { rememberFamilyCode, usePreferences } from '@/state/preferences';
 
 export async function changeFamily(json: FamilyChanges) {
@@ -33,7 +35,10 @@ export async function regenerateCode(family: Family) {
   await showSaved(renewed);
 }
 
-export async function deleteFamily(family: Family) {
+/** Also erases what a sign-out leaves on the device: the code and the children's drafts. */
+export async function deleteFamily(family: Family, photos: Photos) {
+  const childIds = (await unwrap(api.children.$get())).children.map(({ id }) => id);
   await api.family.$delete();
+  forgetDraftsOf(childIds, photos);
   replaceRememberedCode(family, null);
 }

@@ -1,9 +1,10 @@
 import { expect, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { editDraft, getDraft } from '@/state/drafts';
 import { usePreferences } from '@/state/preferences';
 import { openAsParent, tap } from '@/tests/app/as-parent';
-import { FAMILY, refusal } from '@/tests/app/render-app';
+import { FAMILY, MIA, refusal } from '@/tests/app/render-app';
 
 const weekly = () => screen.getByRole('switch', { name: /Weekly summary/ });
 
@@ -40,10 +41,13 @@ test('a deleted family leaves the device', async () => {
     replies: { 'DELETE /family': {} },
   });
   await tap('Delete family');
+  const place = { childId: MIA.id, screen: 'ask', id: 'mathematics' };
+  editDraft(place, { text: 'Not sent yet' });
   await tap('Delete everything');
 
   await waitFor(() => expect(getPathname()).toBe('/'));
   expect(usePreferences.getState().familyCode).toBeNull();
+  expect(getDraft(place)).toBeUndefined();
 });
 
 test('a parent can sign out even when the family won’t load', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Notice } from '@/components/feedback/Notice';
 import { ConfirmRow } from '@/components/settings/ConfirmRow';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
+import { useServices } from '@/lib/services';
 import { useSignOut } from '@/modules/auth/data/useSignOut';
 import { ManageButton } from '@/modules/billing/ui/ManageButton';
 import type { Family } from '@/schemas/family';
@@ -17,6 +18,7 @@ type Props = { family?: Family };
 
 export function LeavingGroup({ family }: Props) {
   const { t } = useTranslation(['settings', 'auth', 'common']);
+  const { photos } = useServices();
   const signOut = useSignOut();
   const cameByFacebook = usePreferences(({ facebookFamilyId }) => facebookFamilyId === family?.id);
 
@@ -53,7 +55,7 @@ export function LeavingGroup({ family }: Props) {
           consequence={t('remove.consequence')}
           confirmLabel={t('remove.confirm')}
           onConfirm={async () => {
-            await deleteFamily(family);
+            await deleteFamily(family, photos);
             await signOut();
             showToast(t('remove.done'));
           }}
