@@ -5,6 +5,8 @@ export const MAX_TEXT_LENGTH = 6000;
 export const MAX_TOKENS = 1400;
 /** Numbers and expressions in one text. */
 export const MAX_AMOUNTS = 120;
+/** The numbers, letters and signs that those may hold between them. */
+export const MAX_MATHS_TOKENS = 360;
 
 /** A longer message is prose. */
 export const MAX_CLAIM_LENGTH = 400;

@@ -2,7 +2,9 @@
 export function remember<Source extends object, Result>(workOut: (source: Source) => Result) {
   const results = new WeakMap<Source, Result>();
   return (source: Source): Result => {
-    const result = results.get(source) ?? workOut(source);
+    const known = results.get(source);
+    if (known !== undefined) return known;
+    const result = workOut(source);
     results.set(source, result);
     return result;
   };

@@ -43,11 +43,15 @@ function isValue({ tokens, statements }: Reading, label: Token[], question: Read
 
 /** "3/4 or 0.75" is one answer, while the point (2, 2) has two parts. */
 function withoutRestatements(results: Result[], question: Reading): Result[] {
-  const restates = (result: Result, earlier: Result) =>
-    shapeOf(result.expression) !== shapeOf(earlier.expression) &&
-    (result.unknown ?? earlier.unknown) === earlier.unknown &&
-    unknownsIn([result]).size === unknownsIn([result, earlier]).size &&
-    compareValues(result, earlier, question) !== 'different';
+  const restates = (result: Result, earlier: Result) => {
+    const likeness = compareValues(result, earlier, question);
+    const mayBeRounding = likeness === 'unsure' && unknownsIn([result, earlier]).size === 0;
+    return (
+      (likeness === 'same' || mayBeRounding) &&
+      shapeOf(result.expression) !== shapeOf(earlier.expression) &&
+      (result.unknown ?? earlier.unknown) === earlier.unknown
+    );
+  };
   return results.filter(
     (result, index) => !results.slice(0, index).some((earlier) => restates(result, earlier))
   );

@@ -1,30 +1,26 @@
-import { Fraction } from 'fraction.js';
-
-import { approximate, evaluate, type Bindings } from './evaluate.ts';
+import { approximate, evaluate } from './evaluate.ts';
+import { difference, expand, lettersOf } from './expand.ts';
 import { unknownsOf, type Expression } from './expression.ts';
 
-// Two different school expressions do not meet at all of these unremarkable points.
-const SAMPLE_POINTS = ['137/59', '-211/43', '1009/83', '29/101'].map((text) => new Fraction(text));
 const RELATIVE_TOLERANCE = 1e-13;
 
-function equalAt(a: Expression, b: Expression, bindings?: Bindings): boolean | null {
-  const [exactA, exactB] = [evaluate(a, bindings), evaluate(b, bindings)];
+function areEqualNumbers(a: Expression, b: Expression): boolean | null {
+  const [exactA, exactB] = [evaluate(a), evaluate(b)];
   if (exactA && exactB) return exactA.equals(exactB);
-  const [x, y] = [approximate(a, bindings), approximate(b, bindings)];
+  const [x, y] = [approximate(a), approximate(b)];
   if (!Number.isFinite(x) || !Number.isFinite(y)) return null;
   return Math.abs(x - y) <= RELATIVE_TOLERANCE * Math.max(Math.abs(x), Math.abs(y));
 }
 
 /** Whether two expressions are equal whatever their unknowns are; null when that can't be told. */
 export function areEquivalent(a: Expression, b: Expression): boolean | null {
-  const unknowns = [...new Set([...unknownsOf(a), ...unknownsOf(b)])];
-  if (unknowns.length === 0) return equalAt(a, b);
+  if (unknownsOf(a).length + unknownsOf(b).length === 0) return areEqualNumbers(a, b);
 
-  const results = SAMPLE_POINTS.map((point) => {
-    const valueFor = (index: number) =>
-      point.mul(index + 1).add(point.inverse().mul(index ** 2, 7));
-    return equalAt(a, b, new Map(unknowns.map((name, index) => [name, valueFor(index)])));
-  });
-  if (results.includes(false)) return false;
-  return results.includes(true) ? true : null;
+  const letters = [...new Set([...lettersOf(a), ...lettersOf(b)])].sort();
+  const [left, right] = [expand(a, letters), expand(b, letters)];
+  const gap = left && right && difference(left, right);
+  if (!gap) return null;
+  if (gap.top.isZero()) return true;
+  // Roots and powers that look different may yet be related, as √8 and √2 are.
+  return letters.every((letter) => letter.length === 1) ? false : null;
 }

@@ -1,12 +1,14 @@
 import { Fraction } from 'fraction.js';
 
+import { remember } from '../remember.ts';
 import { PI, type Expression, type Operator } from './expression.ts';
 
-export type Bindings = ReadonlyMap<string, Fraction>;
-
 // Every intermediate result stays below this size, so no input can make a step slow.
-const MAX_BITS = 512;
-const LIMIT = 1n << BigInt(MAX_BITS);
+const MAX_BITS = 256;
+
+export function bitsOf({ n, d }: Fraction): number {
+  return (n > d ? n : d).toString(2).length;
+}
 
 function exactRoot(value: Fraction, degree: bigint): Fraction | null {
   if (degree === 1n) return value;
@@ -20,9 +22,8 @@ function power(base: Fraction, exponent: Fraction): Fraction | null {
   if (base.n === 0n && exponent.lte(0)) return null;
   // Fraction's own fractional power factorises the base, which can take hours.
   const root = exactRoot(base, exponent.d);
-  if (!root) return null;
-  const bits = (root.n > root.d ? root.n : root.d).toString(2).length;
-  return bits * Number(exponent.n) > 2 * MAX_BITS ? null : root.pow(exponent.s * exponent.n);
+  const fits = root && bitsOf(root) * Number(exponent.n) <= 2 * MAX_BITS;
+  return fits ? root.pow(exponent.s * exponent.n) : null;
 }
 
 const EXACT: Record<Operator, (left: Fraction, right: Fraction) => Fraction | null> = {
@@ -34,28 +35,28 @@ const EXACT: Record<Operator, (left: Fraction, right: Fraction) => Fraction | nu
 };
 
 /** The exact value, or null when it is undefined, irrational or too large. */
-export function evaluate(expression: Expression, bindings?: Bindings): Fraction | null {
+export const evaluate = remember((expression: Expression): Fraction | null => {
   switch (expression.type) {
     case 'number':
       return expression.value;
     case 'symbol':
-      return bindings?.get(expression.name) ?? null;
+      return null;
     case 'negate':
-      return evaluate(expression.operand, bindings)?.neg() ?? null;
+      return evaluate(expression.operand)?.neg() ?? null;
     case 'percent':
-      return evaluate(expression.operand, bindings)?.div(100) ?? null;
+      return evaluate(expression.operand)?.div(100) ?? null;
     case 'root': {
-      const operand = evaluate(expression.operand, bindings);
+      const operand = evaluate(expression.operand);
       return operand && exactRoot(operand, BigInt(expression.degree));
     }
     case 'operation': {
-      const left = evaluate(expression.left, bindings);
-      const right = left && evaluate(expression.right, bindings);
+      const left = evaluate(expression.left);
+      const right = left && evaluate(expression.right);
       const result = left && right && EXACT[expression.operator](left, right);
-      return result && result.n < LIMIT && result.d < LIMIT ? result : null;
+      return result && bitsOf(result) <= MAX_BITS ? result : null;
     }
   }
-}
+});
 
 const APPROXIMATE: Record<Operator, (left: number, right: number) => number> = {
   '+': (left, right) => left + right,
@@ -67,22 +68,22 @@ const APPROXIMATE: Record<Operator, (left: number, right: number) => number> = {
 };
 
 /** The value in floating point, for roots and π. It is not finite when there is none. */
-export function approximate(expression: Expression, bindings?: Bindings): number {
+export function approximate(expression: Expression): number {
   switch (expression.type) {
     case 'number':
       return expression.value.valueOf();
     case 'symbol':
-      return expression.name === PI ? Math.PI : (bindings?.get(expression.name)?.valueOf() ?? NaN);
+      return expression.name === PI ? Math.PI : NaN;
     case 'negate':
-      return -approximate(expression.operand, bindings);
+      return -approximate(expression.operand);
     case 'percent':
-      return approximate(expression.operand, bindings) / 100;
+      return approximate(expression.operand) / 100;
     case 'root':
-      return approximate(expression.operand, bindings) ** (1 / expression.degree);
+      return approximate(expression.operand) ** (1 / expression.degree);
     case 'operation':
       return APPROXIMATE[expression.operator](
-        approximate(expression.left, bindings),
-        approximate(expression.right, bindings)
+        approximate(expression.left),
+        approximate(expression.right)
       );
   }
 }

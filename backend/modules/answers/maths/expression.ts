@@ -1,5 +1,7 @@
 import type { Fraction } from 'fraction.js';
 
+import { remember } from '../remember.ts';
+
 export type Operator = '+' | '-' | '*' | '/' | '^';
 
 export type Expression =
@@ -36,9 +38,21 @@ export function nodesOf(expression: Expression): Expression[] {
   return nodes;
 }
 
-export function unknownsOf(expression: Expression): string[] {
-  const names = nodesOf(expression).flatMap((node) => (node.type === 'symbol' ? [node.name] : []));
-  return [...new Set(names)].filter((name) => name !== PI);
+export const unknownsOf = remember((expression: Expression): string[] => {
+  if (expression.type === 'symbol') return expression.name === PI ? [] : [expression.name];
+  return [...new Set(childrenOf(expression).flatMap(unknownsOf))];
+});
+
+/** The expression with a value in the place of every unknown. */
+export function substituted(expression: Expression, value: Expression): Expression {
+  if (unknownsOf(expression).length === 0) return expression;
+  if (expression.type === 'operation') {
+    const { operator, left, right } = expression;
+    return operation(operator, substituted(left, value), substituted(right, value));
+  }
+  return 'operand' in expression
+    ? { ...expression, operand: substituted(expression.operand, value) }
+    : value;
 }
 
 export function withoutSign(expression: Expression): Expression {

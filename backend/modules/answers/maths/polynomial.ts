@@ -1,38 +1,22 @@
 import { Fraction } from 'fraction.js';
 
 import { evaluate } from './evaluate.ts';
-import { numberNode, type Expression } from './expression.ts';
+import { expand } from './expand.ts';
+import { nodesOf, numberNode, type Expression } from './expression.ts';
 
 type Coefficients = { constant: Fraction; linear: Fraction; quadratic: Fraction };
 
-/** The degree as written, or Infinity for what is no polynomial. */
-function degreeOf(expression: Expression): number {
-  if (expression.type === 'number') return 0;
-  if (expression.type === 'symbol') return 1;
-  if (expression.type === 'root') return degreeOf(expression.operand) === 0 ? 0 : Infinity;
-  if (expression.type !== 'operation') return degreeOf(expression.operand);
-
-  const [left, right] = [degreeOf(expression.left), degreeOf(expression.right)];
-  if (expression.operator === '+' || expression.operator === '-') return Math.max(left, right);
-  if (expression.operator === '*') return left + right;
-  if (right > 0) return Infinity;
-  if (expression.operator === '/' || left === 0) return left;
-  const exponent = evaluate(expression.right);
-  return exponent?.d === 1n && exponent.gt(0) ? left * exponent.valueOf() : Infinity;
-}
-
 /** Null unless the expression is a polynomial in `unknown` alone, of degree two at most. */
 export function coefficientsOf(expression: Expression, unknown: string): Coefficients | null {
-  if (degreeOf(expression) > 2) return null;
-  const [below, constant, above] = [-1, 0, 1].map((point) =>
-    evaluate(expression, new Map([[unknown, new Fraction(point)]]))
+  // To divide by the unknown anywhere, even in 1/(1/x), may rule a root out.
+  const isPolynomial = nodesOf(expression).every(
+    (part) => expand(part, [unknown])?.bottom.degree() === 0
   );
-  if (!below || !constant || !above) return null;
-  return {
-    constant,
-    linear: above.sub(below).div(2),
-    quadratic: above.add(below).div(2).sub(constant),
-  };
+  const expanded = expand(expression, [unknown]);
+  if (!isPolynomial || !expanded || expanded.top.degree() > 2) return null;
+  const { coeff } = expanded.top.div(expanded.bottom);
+  const at = (power: number) => coeff[power] ?? new Fraction(0);
+  return { constant: at(0), linear: at(1), quadratic: at(2) };
 }
 
 /** All roots in rising order. Empty when there are none, endlessly many or irrational ones. */

@@ -1,5 +1,6 @@
 import { Fraction } from 'fraction.js';
 
+import { remember } from '../remember.ts';
 import { evaluate } from './evaluate.ts';
 import { childrenOf, isOperation, nodesOf, withoutSign, type Expression } from './expression.ts';
 
@@ -31,7 +32,7 @@ function termsOf(expression: Expression): Term[] {
 const isSum = (expression: Expression) => isOperation(expression, '+', '-');
 
 /** A text that two expressions share when they differ only in the order of terms and factors. */
-export function shapeOf(expression: Expression): string {
+export const shapeOf = remember((expression: Expression): string => {
   if (expression.type === 'symbol') return expression.name;
   if (expression.type === 'number') {
     return expression.text.includes('/') ? expression.text : `#${expression.value.toFraction()}`;
@@ -42,9 +43,10 @@ export function shapeOf(expression: Expression): string {
     );
     return `(${terms.sort().join('')})`;
   }
-  const name = expression.type === 'operation' ? expression.operator : expression.type;
-  return `${name}(${childrenOf(expression).map(shapeOf).join()})`;
-}
+  const operands = childrenOf(expression).map(shapeOf).join();
+  if (expression.type === 'root') return `root${expression.degree}(${operands})`;
+  return `${expression.type === 'operation' ? expression.operator : '%'}(${operands})`;
+});
 
 function isPowerOfTen(expression: Expression | undefined): boolean {
   if (expression?.type !== 'operation' || expression.operator !== '^') return false;

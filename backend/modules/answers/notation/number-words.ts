@@ -12,23 +12,18 @@ type Matcher = (tokens: Token[], index: number, lexicon: Lexicon) => Merge | nul
 /** "two hundred and five", "zweihundertfünf", "двохсот п'яти" */
 const cardinal: Matcher = (tokens, index, { numerals, everyday, hasRole }) => {
   const words: string[] = [];
-  for (let token = tokens[index]; token?.kind === 'word'; token = tokens[index + words.length]) {
-    const isJoiner = words.length > 0 && hasRole(token, 'and');
-    if (
-      words.length === MAX_WORDS ||
-      (!isJoiner && numerals.cardinal([token.text]) === undefined)
-    ) {
-      break;
-    }
+  let longest: Merge | null = null;
+  for (const token of tokens.slice(index, index + MAX_WORDS)) {
+    if (token.kind !== 'word') break;
     words.push(token.text);
-  }
-  for (; words.length > 0; words.pop()) {
-    const value = numerals.cardinal(words);
-    if (value === undefined) continue;
+    if (longest && hasRole(token, 'and')) continue;
+    const isNumberWord: boolean = !longest || numerals.cardinal([token.text]) !== undefined;
+    const value: number | undefined = isNumberWord ? numerals.cardinal(words) : undefined;
+    if (value === undefined) break;
     const style = everyday.has(words.join(' ')) ? 'everyday' : 'words';
-    return { end: index + words.length, meaning: numberFrom(String(value), style) };
+    longest = { end: index + words.length, meaning: numberFrom(String(value), style) };
   }
-  return null;
+  return longest;
 };
 
 function romanValue({ raw }: Token): number | undefined {

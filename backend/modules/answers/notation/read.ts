@@ -1,12 +1,12 @@
 import type { LessonLanguage } from '../../../../schemas/languages.ts';
 import { languageOf, LEXICONS, type Lexicon } from '../languages/lexicon.ts';
-import { MAX_AMOUNTS, MAX_TEXT_LENGTH, MAX_TOKENS } from '../limits.ts';
+import { MAX_TEXT_LENGTH, MAX_TOKENS } from '../limits.ts';
 import { unknownsOf } from '../maths/expression.ts';
 import type { Amount, Span } from './amounts.ts';
 import { mergeFractions, mergeWholeNumbers } from './number-words.ts';
 import { toPlainText } from './plain-text.ts';
 import { scan } from './scan.ts';
-import { findStatements, type Statement } from './statements.ts';
+import { findStatements, isFull, type Statement } from './statements.ts';
 import { markSymbols, mergeSpokenSigns, ratiosAsFractions } from './symbols.ts';
 import { mergeTimes } from './times.ts';
 import type { Token } from './token.ts';
@@ -68,7 +68,7 @@ export function read(
 export function readTokens(tokens: Token[], lexicon: Lexicon): Reading {
   const statements = findStatements(tokens, lexicon);
   const amounts = statements.flatMap(({ terms }) => terms);
-  return { tokens, statements, amounts, lexicon, isCutShort: amounts.length >= MAX_AMOUNTS };
+  return { tokens, statements, amounts, lexicon, isCutShort: isFull(amounts) };
 }
 
 export function splitReading(

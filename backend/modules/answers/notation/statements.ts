@@ -1,5 +1,5 @@
 import type { Lexicon } from '../languages/lexicon.ts';
-import { MAX_AMOUNTS } from '../limits.ts';
+import { MAX_AMOUNTS, MAX_MATHS_TOKENS } from '../limits.ts';
 import { PI } from '../maths/expression.ts';
 import { formOf, shapeOf } from '../maths/shape.ts';
 import { amountAt, type Amount, type Span } from './amounts.ts';
@@ -23,11 +23,17 @@ export function unknownNamedBy({ expression }: Amount): string | null {
   return expression.type === 'symbol' && expression.name !== PI ? expression.name : null;
 }
 
+/** Whether a text has used up the maths that it may hold. */
+export function isFull(amounts: Amount[]): boolean {
+  const size = amounts.reduce((tokens, { start, end }) => tokens + end - start, 0);
+  return amounts.length >= MAX_AMOUNTS || size >= MAX_MATHS_TOKENS;
+}
+
 function statementAt(
   tokens: Token[],
   start: number,
   lexicon: Lexicon,
-  room: number
+  earlier: Amount[]
 ): Statement | null {
   const terms: Statement['terms'] = [];
   let end = start;
@@ -38,7 +44,7 @@ function statementAt(
     const isSpoken = isLabel || (last && !last.number && lexicon.hasRole(tokens[end], 'is'));
     const relation = isSpoken ? '=' : relationOf(tokens[end]);
     const amount =
-      (last && !relation) || terms.length === room
+      (last && !relation) || isFull([...earlier, ...terms])
         ? null
         : amountAt(tokens, relation ? end + 1 : end, lexicon);
     if (!amount) return last ? { terms, start, end } : null;
@@ -49,12 +55,15 @@ function statementAt(
 
 export function findStatements(tokens: Token[], lexicon: Lexicon): Statement[] {
   const statements: Statement[] = [];
-  let room = MAX_AMOUNTS;
-  for (let index = 0; index < tokens.length && room > 0;) {
+  const amounts: Amount[] = [];
+  for (let index = 0; index < tokens.length;) {
     const statement =
-      tokens[index]?.kind === 'word' ? null : statementAt(tokens, index, lexicon, room);
-    if (statement) statements.push(statement);
-    room -= statement?.terms.length ?? 0;
+      tokens[index]?.kind === 'word' ? null : statementAt(tokens, index, lexicon, amounts);
+    if (statement) {
+      statements.push(statement);
+      amounts.push(...statement.terms);
+      if (isFull(amounts)) break;
+    }
     index = statement?.end ?? index + 1;
   }
   return statements;
