@@ -1,9 +1,10 @@
 import type { Verdict } from '../key/answer-key.ts';
 import type { Choice, Option } from '../key/expectation.ts';
 import { optionsLettered } from '../key/options.ts';
-import { readTokens, type Reading } from '../notation/read.ts';
+import { MAX_ANSWER_PARTS } from '../limits.ts';
+import { readTokens, splitList, type Reading } from '../notation/read.ts';
 import { isSign, wholeNumber, type Token } from '../notation/token.ts';
-import { contentOf, spellingOf } from '../notation/words.ts';
+import { contentOf, mentions, spellingOf } from '../notation/words.ts';
 import { saysPhrase } from './phrases.ts';
 import { checkValues } from './values.ts';
 
@@ -74,9 +75,22 @@ export function pickedOptions(claim: Reading, { options }: Choice, question: Rea
   return optionsWorded(rest, options, question).filter((option) => lettered.includes(option));
 }
 
+/** "B or C", "a b c" */
+export function picksSeveral(claim: Reading, choice: Choice, question: Reading): boolean {
+  const isLettersOnly = claim.tokens.every(({ raw }) => raw.length === 1);
+  const items = isLettersOnly
+    ? claim.tokens.map((token) => readTokens([token], claim.lexicon))
+    : splitList(claim);
+  const picks = items
+    .slice(0, MAX_ANSWER_PARTS)
+    .flatMap((item) => pickedOptions(item, choice, question).slice(0, 1));
+  return new Set(picks).size > 1;
+}
+
 export function checkChoice(claim: Reading, choice: Choice, question: Reading): Verdict {
   const picked = pickedOptions(claim, choice, question);
   if (picked.length === 0) {
+    if (mentions(claim, 'or') && picksSeveral(claim, choice, question)) return 'wrong';
     return choice.right.results.length > 0 && checkValues(claim, choice.right, question) === 'wrong'
       ? 'wrong'
       : 'unknown';

@@ -3,12 +3,12 @@ import { expectationOf, type Expectation } from '../key/expectation.ts';
 import { MAX_ANSWER_PARTS, MAX_CLAIM_LENGTH } from '../limits.ts';
 import { numbersIn } from '../maths/expression.ts';
 import { formOf, shapeOf } from '../maths/shape.ts';
-import { read, readTokens, splitReading, unknownsIn, type Reading } from '../notation/read.ts';
+import { read, splitList, unknownsIn, type Reading } from '../notation/read.ts';
 import { finalStatements, resultsOf, unknownNamedBy, type Result } from '../notation/statements.ts';
-import { isSign } from '../notation/token.ts';
 import { contentOf, holdsWord, wordingOf, wordsBesideValues } from '../notation/words.ts';
 import { checkAnswer } from './check-answer.ts';
-import { isOptionLetter, pickedOptions } from './choices.ts';
+import { isOptionLetter, pickedOptions, picksSeveral } from './choices.ts';
+import { yesOrNo } from './closed-questions.ts';
 import { compareValues } from './compare.ts';
 import { fitsTask } from './values.ts';
 
@@ -62,6 +62,8 @@ export function isClaimByItself(key: AnswerKey, text: string, lastTutorMessage: 
   if (answer.results.length > 0 && results.some(namesSought)) return true;
 
   if (checkAnswer(key, text) !== 'right') return false;
+  // A "yes" may answer anything that the tutor asked, so only the key's own word counts.
+  if (yesOrNo(message) && wordingOf(message) !== wordingOf(answer)) return false;
   const isEchoOf = (source: Reading) =>
     answer.results.length > 0
       ? results.every((result) => holdsAsWritten(source, result))
@@ -121,13 +123,6 @@ export function lacksValue(key: AnswerKey, text: string): boolean {
   return !choice && answer.results.length > 0 && read(text, context).amounts.length === 0;
 }
 
-function splitList(message: Reading): Reading[] {
-  return splitReading(
-    message,
-    (token) => isSign(token, ',;/?\n') || message.lexicon.hasRole(token, 'or')
-  );
-}
-
 /** "3 or 4 or 5", "A, B, C": more answers than the question has. */
 export function isGuessList(key: AnswerKey, text: string): boolean {
   const expectation = expectationOf(key);
@@ -137,18 +132,8 @@ export function isGuessList(key: AnswerKey, text: string): boolean {
   const saysOr = message.tokens.slice(1).some((token) => message.lexicon.hasRole(token, 'or'));
 
   if (choice) {
-    if (pickedOptions(message, choice, question).length > 0) return false;
-    const isLettersOnly = message.tokens.every(({ raw }) => raw.length === 1);
-    const items = isLettersOnly
-      ? message.tokens.map((token) => readTokens([token], message.lexicon))
-      : splitList(message);
-    return (
-      new Set(
-        items
-          .slice(0, MAX_ANSWER_PARTS)
-          .flatMap((item) => pickedOptions(item, choice, question).slice(0, 1))
-      ).size > 1
-    );
+    const isOnePick = pickedOptions(message, choice, question).length > 0;
+    return !isOnePick && picksSeveral(message, choice, question);
   }
   if (answer.results.length === 0) {
     const lengths = splitList(message)

@@ -12,6 +12,7 @@ import {
   type Expression,
 } from '../maths/expression.ts';
 import { hasFiniteDecimal } from '../maths/format.ts';
+import { formOf, mantissaOf } from '../maths/shape.ts';
 import { unitAt, type Amount } from '../notation/amounts.ts';
 import { tokensOutside, type Reading } from '../notation/read.ts';
 import { isSign } from '../notation/token.ts';
@@ -33,6 +34,16 @@ function isRoundingOf(rounded: Expression, exact: Expression): boolean {
   const value = evaluate(exact);
   if (!places || (value && hasFiniteDecimal(value, Math.max(places, 2)))) return false;
   return Math.abs(approximate(rounded) - approximate(exact)) < 10 ** -places;
+}
+
+/** A key that is recalled or in powers of ten may be rounded: 9.8 for 9.81, 6.02 × 10²³. */
+function mayBeMorePrecise(given: Expression, wanted: Expression, question: Reading): boolean {
+  const isRecalled = question.amounts.length === 0 && question.tokens.length > 0;
+  const leading = mantissaOf(wanted) ?? (isRecalled ? evaluate(wanted) : null);
+  const places = leading && /\.(\d+)$/.exec(leading.toString())?.[1]?.length;
+  if (!places || formOf(wanted) === 'fraction') return false;
+  const error = Math.abs((approximate(given) / approximate(wanted) - 1) * leading.valueOf());
+  return error < 10 ** -places / 2;
 }
 
 function compareExpressions(a: Expression, b: Expression): Likeness {
@@ -121,12 +132,14 @@ export function compareValues(given: Value, wanted: Value, question: Reading): L
     readingsOf(given).map((reading) => compareWithUnits(reading, target, question))
   );
   // The number that was to be rounded is no rounding of the answer.
-  const isGiven = question.amounts.some(
-    ({ number }) => !!number && number.digits === given.number?.digits
-  );
-  if (isGiven && usual === 'unsure' && isRoundingOf(wanted.expression, given.expression)) {
-    return 'different';
+  if (usual === 'unsure' && isRoundingOf(wanted.expression, given.expression)) {
+    const isGiven = ({ number }: Amount) => !!number && number.digits === given.number?.digits;
+    return question.amounts.some(isGiven) ? 'different' : 'unsure';
   }
-  if (usual !== 'different' || !others.includes('same')) return usual;
-  return isTime ? 'same' : 'unsure';
+  if (usual !== 'different') return usual;
+  if (others.includes('same')) return isTime ? 'same' : 'unsure';
+  const isNear =
+    mayBeMorePrecise(given.expression, wanted.expression, question) &&
+    !areEquivalent(given.expression, wanted.expression);
+  return isNear ? 'unsure' : 'different';
 }

@@ -12,6 +12,7 @@ import {
   shapeOf,
 } from '../maths/shape.ts';
 import type { Reading } from '../notation/read.ts';
+import { isSpelt } from '../notation/token.ts';
 import { mentions } from '../notation/words.ts';
 import { compareValues, type Value } from './compare.ts';
 
@@ -45,6 +46,7 @@ function judgeNumber(given: Value, wanted: Value, question: Reading, original?: 
     return isInThirdUnit ? 'unknown' : 'right';
   }
 
+  if (given.unit === PERCENT && wanted.unit === PERCENT) return 'right';
   const isAskedNotation =
     formOf(given.expression) === formOf(wanted.expression) &&
     (given.unit === PERCENT) === (wanted.unit === PERCENT) &&
@@ -64,8 +66,19 @@ function originalsIn(question: Reading, wanted: Value): Value[] {
   );
 }
 
+/** "305" for "Write 305 in words", or the other way round. */
+function keepsSpelling({ number }: Value, wanted: Value, question: Reading): boolean {
+  if (!number || !wanted.number || isSpelt(number) === isSpelt(wanted.number)) return false;
+  return originalsIn(question, wanted).some(
+    (original) => isWrittenAlike(original, wanted) && isSpelt(original.number) === isSpelt(number)
+  );
+}
+
 /** Judges a value that equals the key's. It may still be the question, or only half-way there. */
 export function judgeForm(given: Value, wanted: Value, question: Reading): Verdict {
+  if (keepsSpelling(given, wanted, question)) {
+    return mentions(question, 'notation') && question.amounts.length === 1 ? 'wrong' : 'unknown';
+  }
   if (isWrittenAlike(given, wanted) || wanted.number?.style === 'time') return 'right';
   const originals = originalsIn(question, wanted);
   if (originals.some((original) => isWrittenAlike(original, given))) return 'wrong';

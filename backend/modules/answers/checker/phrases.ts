@@ -3,11 +3,14 @@ import type { Expectation } from '../key/expectation.ts';
 import type { Reading } from '../notation/read.ts';
 import { isSign, type Token } from '../notation/token.ts';
 import { contentOf, holdsWord, isSameWord, wordingOf } from '../notation/words.ts';
+import { checkClosedQuestion } from './closed-questions.ts';
+import { isSpeltWellEnough } from './spelling.ts';
 
 const MAX_SHORT_ANSWER = 4;
 
 /** Whether a message says the phrase and, but for hedges and the question's own words, no more. */
 export function saysPhrase(claim: Reading, phrase: Reading, question: Reading): boolean {
+  if (!isSpeltWellEnough(claim, phrase, question)) return false;
   const wording = wordingOf(phrase);
   if (wording && [wordingOf(claim), wordingOf(claim).replaceAll(' ', '')].includes(wording)) {
     return true;
@@ -37,23 +40,11 @@ export function saysPhrase(claim: Reading, phrase: Reading, question: Reading): 
   );
 }
 
-/** "Prime" for "Is 39 prime or composite?" */
-function picksOtherAlternative(claim: Reading, { question, answer }: Expectation): boolean {
-  const words = contentOf(question);
-  const at = words.findIndex((word) => question.lexicon.hasRole(word, 'or'));
-  const alternatives = [words[at - 1]?.text, words[at + 1]?.text];
-  const [given, wanted] = [claim, answer].map((reading) =>
-    wordingOf({ tokens: contentOf(reading) })
-  );
-  return (
-    at > 0 && given !== wanted && alternatives.includes(given) && alternatives.includes(wanted)
-  );
-}
-
 /** Other words than the key's may be a synonym, so they are left to the model. */
 export function checkPhrase(claim: Reading, expectation: Expectation): Verdict {
   const { answer, forms, question } = expectation;
-  if (picksOtherAlternative(claim, expectation)) return 'wrong';
+  const verdict = checkClosedQuestion(claim, expectation);
+  if (verdict !== 'unknown') return verdict;
   return [answer, ...forms].some((phrase) => saysPhrase(claim, phrase, question))
     ? 'right'
     : 'unknown';

@@ -18,13 +18,18 @@ function letterMentions(
   question: Reading
 ): Span[] {
   const { tokens, lexicon } = reply;
+  const place = options.indexOf(option) + 1;
   const inQuestion = new Set(question.tokens.slice(1).map(({ raw }) => raw));
   return tokens.flatMap((token, index) => {
     const next = tokens[index + 1];
-    const isCounted = lexicon.hasRole(next, 'option', 'answer') || next?.text === 'one';
-    if (isCounted && lexicon.numerals.ordinal(token.text) === options.indexOf(option) + 1) {
-      return { start: index, end: index + 2 };
-    }
+    const isCounted =
+      lexicon.numerals.ordinal(token.text) === place &&
+      (lexicon.hasRole(next, 'option', 'answer') || next?.text === 'one');
+    const isNumbered =
+      lexicon.hasRole(token, 'option') &&
+      next?.raw === String(place) &&
+      option.amounts.length === 0;
+    if (isCounted || isNumbered) return { start: index, end: index + 2 };
     if (!optionsLettered(options, token.raw).includes(option)) return [];
     const span = { start: index, end: index + 1 };
     const isCapital = token.raw !== token.raw.toLowerCase();
@@ -105,11 +110,10 @@ export function leaksChoice(
   ).length;
   const isStated = (span: Span) => isCalledResult(reply, span, question);
 
-  if (letters.length + texts.length === 0 && othersNamed === options.length - 1) {
-    if (reply.tokens.some((token) => reply.lexicon.hasRole(token, 'not')) && othersNamed > 1) {
-      return true;
-    }
-  }
+  const isLeftOver = letters.length + texts.length === 0 && othersNamed === options.length - 1;
+  // Two options may just be compared, unless the reply says "not".
+  const isNegative = reply.tokens.some((token) => reply.lexicon.hasRole(token, 'not'));
+  if (isLeftOver && othersNamed > (isNegative ? 1 : 2)) return true;
   if (letters.some((span) => othersNamed === 0 || isStated(span))) return true;
 
   const [value, ...moreValues] = right.results;

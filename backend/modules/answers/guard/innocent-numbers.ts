@@ -3,7 +3,8 @@ import type { Amount } from '../notation/amounts.ts';
 import type { Reading } from '../notation/read.ts';
 import { isSign, isSpelt } from '../notation/token.ts';
 import { CLAUSE_ENDS, holdsWord, isContent } from '../notation/words.ts';
-import { askingPart, isStatedAsResult } from './stating.ts';
+import { askingPart } from './clause.ts';
+import { isStatedAsResult } from './stating.ts';
 
 /** The "2." of a list. It takes a "1." or a "3." to tell it from a bare answer. */
 function isListMarker({ tokens }: Reading, { start, end, number }: Amount): boolean {
@@ -23,9 +24,17 @@ function isScaffolding(reply: Reading, amount: Amount, question: Reading): boole
   if (amount.unit || amount.number?.digits.length !== 1) return false;
   const { tokens, lexicon } = reply;
   const [before, after] = [tokens[amount.start - 1], tokens[amount.end]];
-  if (after && lexicon.hasRole(after, 'scaffold')) {
-    const isFact = amount.number.value.gt(3) || lexicon.hasRole(before, 'auxiliary');
-    return !isFact && !holdsWord(askingPart(question), after);
+  const isAdjective =
+    after?.kind === 'word' &&
+    isContent(after, lexicon) &&
+    !lexicon.hasRole(after, 'scaffold') &&
+    !holdsWord(question, after);
+  const noun = isAdjective ? tokens[amount.end + 1] : after;
+  if (noun && lexicon.hasRole(noun, 'scaffold')) {
+    // "A triangle has three sides" tells how many corners it has.
+    const isProperty =
+      lexicon.hasRole(before, 'auxiliary') && !lexicon.hasRole(noun, 'answer', 'numbered');
+    return amount.number.value.lte(3) && !isProperty && !holdsWord(askingPart(question), noun);
   }
   return lexicon.hasRole(before, 'numbered') || isListMarker(reply, amount);
 }
@@ -38,6 +47,10 @@ function isEverydayWord(reply: Reading, amount: Amount, question: Reading): bool
   }
   const { tokens, lexicon } = reply;
   const [before, after] = [tokens[amount.start - 1], tokens[amount.end]];
+  // "Es bleibt nur ein Apfel"
+  if (lexicon.hasRole(before, 'only') && lexicon.hasRole(tokens[amount.start - 2], 'yields')) {
+    return false;
+  }
   const followsCue =
     isSign(before, '=') || lexicon.hasRole(before, 'is', 'auxiliary', 'yields', 'only');
   if (lexicon.hasRole(after, 'answer')) return true;

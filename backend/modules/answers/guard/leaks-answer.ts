@@ -5,6 +5,7 @@ import { MAX_ANSWER_PARTS, MAX_CLAIM_LENGTH } from '../limits.ts';
 import { read, type Reading } from '../notation/read.ts';
 import { isWorking, resultsOf } from '../notation/statements.ts';
 import { leaksChoice } from './choices.ts';
+import { settlesClosedQuestion } from './closed-questions.ts';
 import { leaksPhrase } from './phrases.ts';
 import { leaksValue, listsInOrder } from './values.ts';
 
@@ -13,7 +14,7 @@ type History = readonly { role: 'child' | 'tutor'; text: string }[];
 const MESSAGES_RECALLED = 20;
 // "S-E-V-E-N" and "1 5"
 const SPELT_OUT =
-  /(?<!\p{L})\p{L}(?:[-., ]{1,3}\p{L}(?!\p{L})){2,}|(?<![\d.,/^])\d(?: \d(?![\d/]))+/gu;
+  /(?<!\p{L}['’]?)\p{L}([-., ]{1,3})\p{L}(?:\1\p{L}(?!\p{L}))+|(?<![\d.,/^])\d(?: \d(?![\d/]))+/gu;
 
 function childMessages(history: History, { context }: Expectation): Reading[] {
   return history
@@ -22,7 +23,17 @@ function childMessages(history: History, { context }: Expectation): Reading[] {
     .map(({ text }) => read(text, context));
 }
 
-function tellsWhole(reply: Reading, { question, answer, forms, choice }: Expectation): boolean {
+/** A reply with its spelt-out words joined, and with "(4,7)" as two parts rather than a decimal. */
+function otherReadings(text: string, { context, answer, choice }: Expectation): Reading[] {
+  if (choice) return [];
+  const joined = text.replace(SPELT_OUT, (pieces) => pieces.replace(/[-., ]/g, ''));
+  const parted = answer.results.length > 1 ? text.replace(/,(?=\d)/g, ', ') : text;
+  return [joined, parted].filter((other) => other !== text).map((other) => read(other, context));
+}
+
+function tellsWhole(reply: Reading, expectation: Expectation): boolean {
+  const { question, answer, forms, choice } = expectation;
+  if (settlesClosedQuestion(reply, expectation)) return true;
   if (choice) return leaksChoice(reply, choice, question);
   const { results } = answer;
   if (results.length === 0) {
@@ -59,12 +70,7 @@ export function leaksAnswer(key: AnswerKey, replyText: string, history: History 
   const reply = read(replyText, expectation.context);
   // What cannot be read to its end cannot be cleared.
   if (reply.isCutShort) return true;
-  const joined = replyText.replace(SPELT_OUT, (pieces) => pieces.replace(/[-., ]/g, ''));
-  const readings =
-    joined === replyText || expectation.choice
-      ? [reply]
-      : [reply, read(joined, expectation.context)];
-  return readings.some(
+  return [reply, ...otherReadings(replyText, expectation)].some(
     (each) => tellsWhole(each, expectation) || tellsUnfoundPart(each, expectation, history)
   );
 }

@@ -2,7 +2,7 @@ import { MAX_MENTIONS } from '../limits.ts';
 import type { Span } from '../notation/amounts.ts';
 import type { Reading } from '../notation/read.ts';
 import { isSign, isSpelt, type Token } from '../notation/token.ts';
-import { contentOf, formsIn, holdsWord } from '../notation/words.ts';
+import { contentOf, formsIn, holdsWord, isContent } from '../notation/words.ts';
 import { isStatedAsResult } from './stating.ts';
 
 /** A sentence is given away by most of its words, a short answer only by all of them. */
@@ -11,11 +11,22 @@ const SLACK_PER_WORD = 3;
 /** Shorter words fall into two others by chance: "a bout". */
 const LONG_WORD = 8;
 
+/** "Heartbeat" holds "heart", but "ironic" does not hold "iron". */
+const isBuiltOn = (long: Token, word: Token) =>
+  word.kind === 'word' &&
+  word.text.length >= 5 &&
+  long.text.length >= word.text.length + 4 &&
+  long.text.startsWith(word.text);
+
 /** Where a reply has enough of the words close together. */
 export function findWords({ tokens, lexicon }: Reading, words: Token[]): Span[] {
   const needed = Math.ceil(new Set(words.map(({ raw }) => raw)).size * TELLING_SHARE);
   const hits = tokens.flatMap((token, index) => {
-    const matched = formsIn({ tokens: words, lexicon }, token);
+    // "An interesting guess" does not tell "interest".
+    const forms = formsIn({ tokens: words, lexicon }, token).filter(
+      (word) => isContent(token, lexicon) || !isContent(word, lexicon)
+    );
+    const matched = forms.length > 0 ? forms : words.filter((word) => isBuiltOn(token, word));
     return matched.length > 0 ? [{ index, matched }] : [];
   });
   const reach = words.length * SLACK_PER_WORD;

@@ -1,17 +1,15 @@
 import { compareValues } from '../checker/compare.ts';
 import { judgeForm } from '../checker/form.ts';
-import { PERCENT } from '../languages/units.ts';
 import { MAX_MENTIONS } from '../limits.ts';
 import { areEquivalent } from '../maths/equivalence.ts';
-import { approximate } from '../maths/evaluate.ts';
 import {
-  isOperation,
   numbersIn,
+  substituted,
   unknownsOf,
   withoutSign,
   type Expression,
 } from '../maths/expression.ts';
-import { formOf, shapeOf } from '../maths/shape.ts';
+import { piecesOf, shapeOf } from '../maths/shape.ts';
 import type { Amount } from '../notation/amounts.ts';
 import type { Reading } from '../notation/read.ts';
 import {
@@ -20,67 +18,16 @@ import {
   type Result,
   type Statement,
 } from '../notation/statements.ts';
-import { isSign, type Token } from '../notation/token.ts';
-import { CLAUSE_ENDS, contentOf, holdsWord, SENTENCE_ENDS, spanAround } from '../notation/words.ts';
+import type { Token } from '../notation/token.ts';
+import { CLAUSE_ENDS, contentOf, holdsWord, spanAround } from '../notation/words.ts';
+import { askingPart, endsInQuestionMark } from './clause.ts';
 import { isInnocentNumber, isPriceForCount } from './innocent-numbers.ts';
-import { askingPart, isCalledResult, isStatedAsResult } from './stating.ts';
-
-const CLOSE_ROUNDING = 0.02;
-
-function calculatesWithFractions({ amounts }: Reading): boolean {
-  return amounts.some(
-    ({ number, expression }) =>
-      !number && numbersIn(expression).some((part) => formOf(part) === 'fraction')
-  );
-}
-
-/** Whether a value that equals the answer is written in a way that tells it. */
-function isTellingForm(
-  amount: Amount,
-  statement: Statement,
-  wanted: Result,
-  question: Reading
-): boolean {
-  const verdict = judgeForm(amount, wanted, question);
-  if (verdict === 'right') return true;
-  const { expression } = amount;
-  const form = formOf(expression);
-  if (form === 'symbolic') return false;
-  // "What is 8/2?" sets a step, while "x = 8/2" is the answer as a fraction.
-  if (form === 'working') {
-    const isFraction = isOperation(expression, '/') && numbersIn(expression).length === 2;
-    return (
-      isFraction &&
-      verdict !== 'wrong' &&
-      (calculatesWithFractions(question) || statement.terms.some(unknownNamedBy))
-    );
-  }
-  const isAsSet = question.amounts.some(
-    (given) => shapeOf(given.expression) === shapeOf(expression)
-  );
-  const isHalfCancelled = form === 'fraction' && formOf(wanted.expression) === 'fraction';
-  return verdict === 'unknown' || !(isAsSet || isHalfCancelled);
-}
-
-/** Whether an amount is the answer itself, and not a sum that would lead to it. */
-function isAnswer(
-  amount: Amount,
-  statement: Statement,
-  wanted: Result,
-  question: Reading
-): boolean {
-  if (amount.twin && areEquivalent(amount.twin, wanted.expression)) return true;
-  const likeness = compareValues(amount, wanted, question);
-  if (likeness === 'same') return isTellingForm(amount, statement, wanted, question);
-  if (likeness === 'different' || !amount.number || amount.unit === PERCENT) return false;
-  const target = approximate(wanted.expression);
-  const isClose = (value = NaN) => Math.abs(value / target - 1) < CLOSE_ROUNDING;
-  return isClose(approximate(amount.expression)) || isClose(amount.number.otherValue?.valueOf());
-}
+import { isAnswer } from './is-answer.ts';
+import { isCalledGiven, isCalledResult, isStatedAsResult } from './stating.ts';
 
 /** "He took 2000 steps during his jog" has the words of what is asked, not of what is given. */
 function answersInWords(reply: Reading, amount: Amount, given: Amount, question: Reading): boolean {
-  if (isSign(reply.tokens[spanAround(reply.tokens, amount, SENTENCE_ENDS).end], '?')) return false;
+  if (endsInQuestionMark(reply, amount)) return false;
   const around = (source: Reading, span: Amount) => {
     const { start, end } = spanAround(source.tokens, span, CLAUSE_ENDS, 4);
     return { ...source, tokens: source.tokens.slice(start, end) };
@@ -107,6 +54,28 @@ function isOutcomeOf(statement: Statement, amount: Amount, question: Reading): b
   return (statement.terms.some(leadsToIt) || isComparison) && !isQuotedFrom(question, statement);
 }
 
+/** "2 × 4 + 4" is a side of 2x + 4 = 12 with the answer put in. */
+function putsAnswerIn(reply: Reading, wanted: Result, question: Reading): boolean {
+  const sides = question.amounts
+    .filter((side) => unknownsOf(side.expression).length === 1 && !unknownNamedBy(side))
+    .map((side) => shapeOf(substituted(side.expression, wanted.expression)));
+  return reply.amounts.some(({ expression }) => sides.includes(shapeOf(expression)));
+}
+
+/** "The factors are x + 3 and x − 3", "the top becomes 3 and the bottom becomes 4" */
+function tellsInPieces(reply: Reading, wanted: Result, question: Reading): boolean {
+  const pieces = piecesOf(wanted.expression).map(shapeOf);
+  const tells = (amount: Amount, piece: string) =>
+    shapeOf(amount.expression) === piece &&
+    (!amount.number || isCalledResult(reply, amount, question));
+  const isNew = (piece: string) =>
+    !question.amounts.some(({ expression }) => shapeOf(expression) === piece);
+  return (
+    pieces.some(isNew) &&
+    pieces.every((piece) => reply.amounts.some((amount) => tells(amount, piece)))
+  );
+}
+
 /**
  * Whether a reply gives a value away. One that the child can see anyway, in the question or among
  * the options (`isOnShow`), is given away only by stating it as the result.
@@ -120,7 +89,7 @@ export function leaksValue(
   const equals = reply.amounts.filter(
     (amount) => compareValues(amount, wanted, question) === 'same'
   );
-  if (equals.length > MAX_MENTIONS) return true;
+  if (equals.length > MAX_MENTIONS || tellsInPieces(reply, wanted, question)) return true;
 
   const isWanted = (expression: Expression) =>
     !!areEquivalent(expression, wanted.expression) &&
@@ -129,6 +98,7 @@ export function leaksValue(
     ({ number, expression }) => number?.style !== 'everyday' && numbersIn(expression).some(isWanted)
   );
   const isVisible = isOnShow || !!given;
+  if (given && putsAnswerIn(reply, wanted, question)) return true;
 
   // "7 × 2 = 14" answers 14 ÷ 7, and the dash in "the answer is - 4" may be punctuation.
   const hidesAnswer = ({ expression, number, start }: Amount) => {
@@ -141,6 +111,7 @@ export function leaksValue(
   const tells = (amount: Amount, statement: Statement) => {
     if (!wanted.unit && isPriceForCount(amount, question)) return false;
     if (!isAnswer(amount, statement, wanted, question)) return !isVisible && hidesAnswer(amount);
+    if (given && isCalledGiven(reply, amount, question)) return false;
     if (statement.terms.length > 1) return !isVisible || isOutcomeOf(statement, amount, question);
     if (isInnocentNumber(reply, amount, question)) return false;
     if (!isVisible) return true;

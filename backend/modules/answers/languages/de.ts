@@ -14,6 +14,11 @@ export const de: Vocabulary = {
     [/fuenf/g, 'funf'],
     [/zwoelf/g, 'zwolf'],
   ],
+  // München, Muenchen, Münchner
+  stemChanges: [
+    [/(?<=[aou])e/g, ''],
+    [/ner$/, 'en'],
+  ],
   compoundSeam:
     /(?<=\p{L})(?=(?:und)?einhalb)|(?<=ein)(?=halb)|(?<=zwei|drei|vier|fünf|sechs|sieben|acht|neun|zehn|elf|zwölf|zig)(?=mal)|(?<=ein|zwei|drei)(?=viertel|drittel)|(?<=quadrat|kubik)(?=\p{L}{0,5}meter)/giu,
   numbers: { 1.5: 'anderthalb', 2: 'zwo' },
@@ -26,7 +31,7 @@ export const de: Vocabulary = {
   },
   parts: { 2: 'halb halbe halbes halben hälfte', 100: 'hundertstel', 1000: 'tausendstel' },
   everyday: 'ein eine einem einen einer eines',
-  idioms: 'gib acht, in acht, außer acht, eins nach dem anderen',
+  idioms: 'gib acht, in acht, außer acht, eins nach dem anderen, noch eins, gut acht',
   signs: {
     '+': 'plus',
     '-': 'minus',
@@ -62,6 +67,8 @@ export const de: Vocabulary = {
     and: 'und',
     or: 'oder',
     not: 'nicht nein kein keine nie weder falsch',
+    yes: 'ja wahr richtig',
+    no: 'nein nee falsch',
     of: 'von',
     whole: 'ganze',
     roughly: 'etwa ungefähr rund ca',
@@ -73,9 +80,13 @@ export const de: Vocabulary = {
     afternoon: 'nachmittags abends',
     is: 'ist sind war wäre sein lautet beträgt heißt',
     auxiliary: 'habe hast hat haben wird muss müsste könnte',
-    yields: `ergibt ergeben macht erhältst erhält erhalten bekommst kommt bleibt bleiben probiere
-      probier versuche wähle nimm nennt`,
+    yields: `ergibt ergeben macht erhältst erhält erhalten bekommst kommt bleibt bleiben
+      probiere probier versuche wähle nimm nennt bekommt`,
     answer: 'antwort ergebnis lösung lösungen wert richtig richtige korrekt stimmt',
+    sought: 'gesuchte suchst fehlende unbekannte',
+    given: 'koeffizient konstante nenner zähler divisor vor gruppen',
+    replace: 'setze setzt einsetzen ersetze statt',
+    left: 'übrig',
     option: 'option möglichkeit buchstabe',
     interrogative: 'was wie wieviel viel welche welcher welches warum wo wer',
     many: 'viele',
@@ -83,16 +94,19 @@ export const de: Vocabulary = {
     command: `was wie viel wieviel ist sind ergibt macht berechne rechne aus löse bestimme finde
       nach auf die den gleichung wert von wenn bitte hilf mir hallo`,
     particle: 'der die das den dem des ein eine einen einem einer zu in im an am um für mit von',
-    filler: `ich du er sie es wir man sich meine deine glaube denke vielleicht wahrscheinlich
-      also dann äh ähm ja doch genau einfach wohl tatsächlich entweder dass heraus raus weil
-      insgesamt jetzt übrig da`,
-    scaffold: `schritt schritte schritten tipp hinweis versuch versuche frage fragen teil teile
-      seite seiten zahl zahlen dinge wege terme beispiel brüche gleichungen ziffern`,
+    filler: `ich du er sie es wir man sich meine deine glaube denke vielleicht
+      wahrscheinlich also dann äh ähm ja doch genau einfach wohl tatsächlich entweder dass
+      heraus raus weil insgesamt jetzt übrig da auch`,
+    scaffold: `schritt schritte schritten tipp hinweis versuch versuche frage fragen teil
+      teile seite seiten zahl zahlen dinge wege terme beispiel brüche gleichungen ziffern
+      lösungen`,
     numbered: 'schritt tipp hinweis versuch frage teil beispiel aufgabe',
     only: 'nur genau',
     simplify: 'kürze kürzen gekürzt vereinfache vereinfachen',
-    notation: `dezimalzahl dezimalbruch bruch prozent gemischte wissenschaftlicher zehnerpotenz
-      römischen worten`,
+    notation: `dezimalzahl dezimalbruch bruch prozent gemischte wissenschaftlicher
+      zehnerpotenz römischen worten ziffern`,
+    grammar: `schreibt schreibweise plural mehrzahl singular einzahl präteritum perfekt
+      partizip konjunktiv konjugiere komparativ superlativ dativ genitiv akkusativ artikel`,
     ratio: 'verhältnis maßstab',
     to: 'zu',
     remainder: 'r rest',

@@ -8,6 +8,15 @@ export const en: Vocabulary = {
   ordinal: toOrdinal,
   stem: english,
   ordinalEnding: /s$/,
+  inflections: [[/^(two|three|four|five|six|seven|eight|nine|eleven|twelve)e?s$/, '$1']],
+  // leaf, leaves; meiosis, meiotic; nucleus, nuclei; gravity, gravitational; hotter, hottest
+  stemChanges: [
+    [/(ves|fe)$/, 'f'],
+    [/(ses|tic)$/, 'sis'],
+    [/(i|um|ae?)$/, 'us'],
+    [/itation(al)?$/, 'ity'],
+    [/est$/, 'er'],
+  ],
   numbers: { 0: 'nought', 1: 'once', 2: 'twice' },
   scales: { 12: 'dozen', 100: 'hundred', 1e3: 'thousand', 1e6: 'million', 1e9: 'billion' },
   parts: { 2: 'half halves', 4: 'quarter quarters', 100: 'hundredth hundredths' },
@@ -69,6 +78,8 @@ export const en: Vocabulary = {
     and: 'and',
     or: 'or',
     not: "not no never neither nor isn't aren't wasn't doesn't don't can't cannot wrong incorrect",
+    yes: 'yes yeah yep true',
+    no: 'no nope false',
     of: 'of',
     whole: '',
     roughly: 'about approximately approx around roughly',
@@ -84,6 +95,11 @@ export const en: Vocabulary = {
       substitute pick choose select called`,
     answer: `answer answers result solution solutions roots total value correct right works final
       ans`,
+    sought: 'missing unknown mystery need want looking',
+    given: `coefficient constant denominator numerator divisor front groups lots added
+      multiplying next beside`,
+    replace: 'replace replacing swap place instead',
+    left: 'left remaining',
     option: 'option choice letter',
     interrogative: "what what's which how why where when who",
     many: 'many',
@@ -92,16 +108,19 @@ export const en: Vocabulary = {
       value of if equation please help me can you does do i hi hello with`,
     particle: 'a an the to of in on at for with by from my your his her their',
     filler: `i i'm it this that they he she we you us me there think guess believe say maybe
-      probably perhaps so then well ok okay oh um umm erm uh uhh hm hmm hmmm wait oops sorry yes
-      yeah either actually just really exactly simply indeed definitely as up sure now because
-      since left altogether`,
+      probably perhaps so then well ok okay oh um umm erm uh uhh hm hmm hmmm wait oops sorry
+      yes yeah either actually just really exactly simply indeed definitely as up sure now
+      because since left altogether also still out interesting interested`,
     scaffold: `step steps hint hints attempt attempts tries question questions part parts side
       sides number numbers thing things way ways term terms example fractions equations digits
-      idea trick clue`,
+      idea trick clue solutions`,
     numbered: 'step hint tip attempt question part example exercise level',
-    only: 'only exactly',
+    only: 'only exactly just',
     simplify: 'simplify simplest simplified reduce lowest',
-    notation: 'decimal fraction percent percentage mixed improper standard scientific roman words',
+    notation: `decimal fraction percent percentage mixed improper standard scientific roman
+      words digits figures numerals`,
+    grammar: `spell spelling spelt plural singular tense participle comparative superlative
+      apostrophe possessive contraction conjugate article accent correctly`,
     ratio: 'ratio scale odds',
     to: 'to',
     remainder: 'r rem remainder',

@@ -9,8 +9,11 @@ export const es: Vocabulary = {
   stem: spanish,
   ordinalEnding: /[oa]s?$/,
   inflections: [
-    [/^(veinti)?un$/, '$1uno'],
+    [/^un$/, 'uno'],
+    [/^veintiun$/, 'veinteyuno'],
+    [/^veinti/, 'veintey'],
     [/(?<=nta)i/, 'y'],
+    [/^dieci/, 'diezy'],
     // n2words makes up a feminine for "ciento".
     [/^cienta$/, 'ciento'],
   ],
@@ -62,6 +65,8 @@ export const es: Vocabulary = {
     and: 'y',
     or: 'o u',
     not: 'no ni nunca tampoco incorrecta incorrecto',
+    yes: 'sí verdadero verdadera cierto',
+    no: 'no falso falsa',
     of: 'de',
     whole: 'entero enteros',
     roughly: 'aproximadamente unos unas',
@@ -73,8 +78,13 @@ export const es: Vocabulary = {
     afternoon: 'tarde noche',
     is: 'es son era será sería ser sea vale',
     auxiliary: 'he has ha han',
-    yields: 'da dan sale obtienes obtiene obtenemos queda quedan prueba elige marca llama',
+    yields: `da dan sale obtienes obtiene obtenemos queda quedan prueba elige marca llama
+      toca tocan recibe`,
     answer: 'respuesta resultado solución soluciones total valor correcta correcto',
+    sought: 'buscas buscamos buscado falta incógnita',
+    given: 'coeficiente constante denominador numerador divisor delante grupos',
+    replace: 'sustituye sustituir reemplaza lugar',
+    left: '',
     option: 'opción letra inciso',
     interrogative: 'cuánto cuántos cuántas cuál cuáles cómo dónde quién',
     many: 'cuántos cuántas',
@@ -82,14 +92,17 @@ export const es: Vocabulary = {
     command: `cuánto cuál es son da vale calcula calcular resuelve resolver halla hallar
       encuentra despeja el la valor resultado de ecuación si ayúdame hola con`,
     particle: 'el la los las un una su sus a al de del en con para',
-    filler: `lo yo me mi te tu se nos eso esto creo pienso que quizás quizá tal vez pues entonces
-      así eh sí exactamente debe tiene hay porque ahora`,
+    filler: `lo yo me mi te tu se nos eso esto creo pienso que quizás quizá tal vez pues
+      entonces así eh sí exactamente debe tiene hay porque ahora también`,
     scaffold: `paso pasos pista intento intentos pregunta preguntas parte partes lado lados
-      miembros número números cosa cosas formas términos ejemplo fracciones ecuaciones cifras`,
+      miembros número números cosa cosas formas términos ejemplo fracciones ecuaciones cifras
+      soluciones pasito poco poquito`,
     numbered: 'paso pista intento pregunta parte ejemplo ejercicio',
     only: 'solo solamente',
     simplify: 'simplifica simplificar reduce irreducible',
-    notation: 'decimal fracción porcentaje mixto impropia científica romanos letras',
+    notation: 'decimal fracción porcentaje mixto impropia científica romanos letras cifras',
+    grammar: `escribe ortografía plural singular femenino pretérito pasado futuro participio
+      conjuga artículo tilde acento acentúa`,
     ratio: 'razón proporción escala',
     to: 'a',
     remainder: 'r resto residuo',

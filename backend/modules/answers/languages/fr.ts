@@ -17,7 +17,8 @@ export const fr: Vocabulary = {
   scales: { 12: 'douzaine', 1e3: 'mille', 1e6: 'million millions', 1e9: 'milliard milliards' },
   parts: { 2: 'demi demie demis moitié', 3: 'tiers', 4: 'quart quarts' },
   everyday: 'un une',
-  idioms: 'un par un, une par une, un à un, un peu, de neuf, tous les deux, toutes les deux',
+  idioms:
+    'un par un, une par une, un à un, un peu, de neuf, tous les deux, toutes les deux, à deux, œil neuf, regard neuf',
   signs: {
     '+': 'plus',
     '-': 'moins',
@@ -57,6 +58,8 @@ export const fr: Vocabulary = {
     and: 'et',
     or: 'ou',
     not: "pas non ne n' ni jamais faux fausse",
+    yes: 'oui ouais vrai vraie',
+    no: 'non faux fausse',
     of: 'de',
     whole: '',
     roughly: 'environ',
@@ -68,9 +71,13 @@ export const fr: Vocabulary = {
     afternoon: 'soir après',
     is: 'est sont était sera serait être vaut valent',
     auxiliary: 'ai as a avons avez ont',
-    yields: `fait font donne obtient obtiens obtenir trouve trouves trouver reste essaie essaye
-      choisis coche appelle`,
+    yields: `fait font donne obtient obtiens obtenir trouve trouves trouver reste essaie
+      essaye choisis coche appelle reçoit reçois`,
     answer: 'réponse résultat solution solutions total valeur bonne bon correct correcte juste',
+    sought: 'cherché cherchée cherches manquant inconnue',
+    given: 'coefficient constante dénominateur numérateur diviseur devant groupes paquets',
+    replace: 'remplace remplacer remplaçant place',
+    left: '',
     option: 'option choix lettre proposition',
     interrogative: 'combien quel quelle quels quelles quoi comment pourquoi lequel laquelle',
     many: 'combien',
@@ -79,14 +86,18 @@ export const fr: Vocabulary = {
       résoudre résolvez trouve trouver trouvez la le l' valeur résultat de équation si aide moi
       stp salut bonjour`,
     particle: "le la les l' un une des du de d' en à au aux dans pour avec par sa son ses",
-    filler: `je j' tu il elle on nous ils elles ce c' ça cela s' se ma mon ta ton y que qu' qui
-      pense crois dirais peut doit donc alors euh ben oui bien exactement sûrement car parce tout`,
+    filler: `je j' tu il elle on nous ils elles ce c' ça cela s' se ma mon ta ton y que qu'
+      qui pense crois dirais peut doit donc alors euh ben oui bien exactement sûrement car
+      parce tout aussi`,
     scaffold: `étape étapes indice essai essais question questions partie parties côté côtés
-      membres nombre nombres chose choses façons termes exemple fractions équations chiffres`,
+      membres nombre nombres chose choses façons termes exemple fractions équations chiffres
+      solutions`,
     numbered: 'étape indice essai question partie exemple exercice',
     only: 'seulement',
     simplify: 'simplifie simplifier simplifiez réduis réduire irréductible',
-    notation: 'décimal décimale fraction pourcentage scientifique romains lettres',
+    notation: 'décimal décimale fraction pourcentage scientifique romains lettres chiffres',
+    grammar: `orthographe écrit pluriel singulier féminin participe conjugue conjuguer
+      accorde imparfait passé futur article accent correctement`,
     ratio: 'rapport ratio échelle',
     to: 'à pour',
     remainder: 'r reste',

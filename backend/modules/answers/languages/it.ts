@@ -8,7 +8,10 @@ export const it: Vocabulary = {
   ordinal: toOrdinal,
   stem: italian,
   ordinalEnding: /[oaie]$/,
-  inflections: [[/^un[a']?$/, 'uno']],
+  inflections: [
+    [/^un[a']?$/, 'uno'],
+    [/cent(?=ott)/g, 'cento'],
+  ],
   numbers: {},
   scales: { 12: 'dozzina', 1e3: 'mille mila', 1e6: 'milione milioni', 1e9: 'miliardo miliardi' },
   parts: { 2: 'mezzo mezza mezzi metà' },
@@ -52,6 +55,8 @@ export const it: Vocabulary = {
     and: 'e ed',
     or: 'o oppure',
     not: 'non no mai sbagliata sbagliato',
+    yes: 'sì vero vera',
+    no: 'no falso falsa',
     of: 'di',
     whole: 'intero interi',
     roughly: 'circa',
@@ -63,8 +68,13 @@ export const it: Vocabulary = {
     afternoon: 'pomeriggio sera',
     is: "è e' sono era sarà sarebbe sia essere vale",
     auxiliary: 'ho hai ha hanno',
-    yields: 'fa fanno viene ottieni ottiene otteniamo risulta resta restano prova scegli chiama',
+    yields: `fa fanno viene ottieni ottiene otteniamo risulta resta restano prova scegli
+      chiama riceve ricevono rimane rimangono`,
     answer: 'risposta risultato soluzione soluzioni totale valore giusta giusto corretta corretto',
+    sought: 'cercato cerchi mancante incognita',
+    given: 'coefficiente costante denominatore numeratore divisore davanti gruppi',
+    replace: 'sostituisci sostituire posto',
+    left: '',
     option: 'opzione lettera scelta',
     interrogative: "quanto quant' quanti quante quale qual quali cosa come dove chi",
     many: 'quanti quante',
@@ -72,14 +82,17 @@ export const it: Vocabulary = {
     command: `quanto quant' qual è fa vale calcola calcolare risolvi risolvere trova il la l'
       valore risultato di equazione se aiutami ciao con`,
     particle: "il lo la i gli le l' un un' uno una a di del della da in nel con al alle suo sua",
-    filler: `io mi ti si ci mia tua questo penso credo direi secondo me che forse quindi allora
-      dunque ehm sì proprio esattamente deve ore perché`,
-    scaffold: `passo passi passaggio passaggi indizio tentativo domanda domande parte parti lato
-      lati membri numero numeri cose modi termini esempio frazioni equazioni cifre`,
+    filler: `io mi ti si ci mia tua questo penso credo direi secondo me che forse quindi
+      allora dunque ehm sì proprio esattamente deve ore perché anche`,
+    scaffold: `passo passi passaggio passaggi indizio tentativo domanda domande parte parti
+      lato lati membri numero numeri cose modi termini esempio frazioni equazioni cifre
+      soluzioni`,
     numbered: 'passo passaggio indizio tentativo domanda parte esempio esercizio',
     only: 'solo soltanto',
     simplify: 'semplifica semplificare riduci minimi',
-    notation: 'decimale frazione percentuale misto impropria scientifica romani lettere',
+    notation: `decimale frazione percentuale misto impropria scientifica romani lettere cifre`,
+    grammar: `scrive ortografia plurale singolare femminile passato futuro participio coniuga
+      articolo accento apostrofo correttamente`,
     ratio: 'rapporto proporzione scala',
     to: 'a',
     remainder: 'r resto',

@@ -30,8 +30,9 @@ export const pl: Vocabulary = {
     [/^(trzy|cztery)stu$/, '$1sta'],
     [/(?<=[cm])iuset$/, 'set'],
   ],
-  // komórka, komórce, komórek; Praga, Pradze
+  // komórka, komórce, komórek; Praga, Pradze; Warszawa, warszawski
   stemChanges: [
+    [/(?<=....)sk[aiu].{0,3}$/, ''],
     [/dze$/, 'g'],
     [/dzie$/, 'd'],
     [/cie$/, 't'],
@@ -91,6 +92,8 @@ export const pl: Vocabulary = {
     and: 'i oraz',
     or: 'lub albo czy',
     not: 'nie ani nigdy błędna źle',
+    yes: 'tak prawda',
+    no: 'nie fałsz',
     of: 'z ze',
     whole: 'cała całe całych',
     roughly: 'około ok',
@@ -103,8 +106,12 @@ export const pl: Vocabulary = {
     is: 'jest są to był była będzie być wynosi',
     auxiliary: 'ma mam',
     yields: `daje wychodzi wyjdzie wyszło otrzymasz otrzymujemy dostaniesz zostaje zostanie
-      spróbuj podstaw wybierz zaznacz nazywa`,
+      spróbuj podstaw wybierz zaznacz nazywa dostanie`,
     answer: 'odpowiedź wynik wynikiem rozwiązanie rozwiązaniem wartość poprawna prawidłowa dobra',
+    sought: 'szukana szukasz brakująca niewiadoma',
+    given: 'współczynnik stała mianownik licznik dzielnik przed grupy grup',
+    replace: 'wstaw wstawić zamiast miejsce',
+    left: '',
     option: 'opcja opcję wariant litera',
     interrogative: 'ile co jaki jaka jakie który która które jak dlaczego gdzie kto',
     many: 'ile',
@@ -112,15 +119,18 @@ export const pl: Vocabulary = {
     command: `ile to jest wynosi będzie oblicz policz rozwiąż znajdź wyznacz równanie wartość
       wynik jeśli proszę pomóż mi cześć`,
     particle: 'w we na do o od po z ze',
-    filler: `ja mi mój moja moim zdaniem on ona ten ta się myślę sądzę że chyba może więc czyli
-      zatem no tak właśnie dokładnie musi a bo razem teraz godzina`,
+    filler: `ja mi mój moja moim zdaniem on ona ten ta się myślę sądzę że chyba może więc
+      czyli zatem no tak właśnie dokładnie musi a bo razem teraz godzina też również`,
     scaffold: `krok kroki krokach wskazówka próba próby pytanie pytania część części strona
-      strony stron stronach liczba liczby liczb rzeczy sposoby przykład ułamki równania cyfry`,
+      strony stron stronach liczba liczby liczb rzeczy sposoby przykład ułamki równania cyfry
+      rozwiązania`,
     numbered: 'krok kroku wskazówka próba pytanie część przykład zadanie',
     only: 'tylko',
     simplify: 'skróć uprość najprostszej nieskracalny nieskracalnego',
     notation: `dziesiętny dziesiętnego dziesiętnej ułamek ułamka procent procentach mieszaną
-      wykładniczej rzymskimi słownie`,
+      wykładniczej rzymskimi słownie cyframi`,
+    grammar: `pisze pisownia mnoga mnogiej pojedynczej odmień dopełniaczu celowniku bierniku
+      narzędniku miejscowniku przeszłym poprawnie`,
     ratio: 'stosunek skala skali',
     to: 'do',
     remainder: 'r reszta reszty',

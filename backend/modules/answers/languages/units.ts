@@ -19,12 +19,15 @@ const CONVERTIBLE: [base: ConvertibleUnit, Partial<Record<ConvertibleUnit, strin
   ['g', { mg: '', g: 'gram', kg: 'kilogram', t: '', oz: '', lb: '' }],
   ['s', { s: 'second', min: 'minute', h: 'hour', d: 'day', week: 'week' }],
   ['N', { N: '', kN: '' }],
-  ['J', { J: '', kJ: '' }],
-  ['W', { W: '', kW: '' }],
+  ['J', { J: '', kJ: '', MJ: '' }],
+  ['W', { mW: '', W: '', kW: '', MW: '' }],
   ['Pa', { Pa: '', kPa: '' }],
 ];
 const CURRENCIES = ['$', '€', '£', '₴', 'zł'];
-const STANDALONE = ['°', 'Hz', 'V', 'A', 'C', 'K', 'Ω', 'mol'];
+const STANDALONE = ['°', '℉', 'C', 'K'];
+// `convert` lacks these.
+const PREFIXED = ['Hz', 'V', 'A', 'Ω', 'mol'];
+const PREFIXES = Object.entries({ m: '0.001', '': '1', k: '1000' });
 const INTERNATIONAL_NAMES = {
   kg: 'kilo kilos',
   N: 'newton newtons',
@@ -34,6 +37,11 @@ const INTERNATIONAL_NAMES = {
   A: 'amp amps ampere amperes',
   C: 'coulomb coulombs',
   Ω: 'ohm ohms',
+  K: 'kelvin',
+  $: 'usd',
+  '£': 'gbp',
+  '₴': 'uah',
+  zł: 'pln',
   '€': 'eur euro euros',
   '¢': 'ct cent cents',
 };
@@ -44,7 +52,9 @@ const UNITS = new Map<string, Unit>([
   ...STANDALONE.map((symbol) => [symbol, simple(symbol)] as const),
   ...CURRENCIES.map((symbol) => [symbol, simple(`${MONEY} ${symbol}`)] as const),
   ['¢', simple(MONEY, new Fraction(1, 100))],
-  ['℉', simple('℉')],
+  ...PREFIXED.flatMap((symbol) =>
+    PREFIXES.map(([prefix, size]) => [prefix + symbol, simple(symbol, new Fraction(size))] as const)
+  ),
 ]);
 const INTL_NAMES = new Map([['°', 'degree']]);
 
@@ -71,9 +81,9 @@ function translations(unit: string, language: LessonLanguage): string[] {
   });
 }
 
-/** A lone capital keeps its case: "5 A" is a current, "5 a" is not. */
+/** Some symbols keep their case: "5 A" is a current and "5 a" is not, nor is mW the same as MW. */
 export function unitSpelling(name: string): string {
-  return /^\p{Lu}$/u.test(name) ? name : fold(name);
+  return /^(\p{Lu}|[mM]([AJVWΩ]|Hz))$/u.test(name) ? name : fold(name);
 }
 
 export function buildUnitNames(

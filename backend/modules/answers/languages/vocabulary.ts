@@ -3,6 +3,9 @@ export type Role =
   | 'and'
   | 'or'
   | 'not'
+  /** The two answers to a closed question, "true" and "false" among them. */
+  | 'yes'
+  | 'no'
   /** "20% of 50" */
   | 'of'
   /** Joins a whole number to its fraction, besides "and". */
@@ -20,6 +23,14 @@ export type Role =
   | 'yields'
   /** Words that call something the answer. */
   | 'answer'
+  /** "The missing number", "the number you need" */
+  | 'sought'
+  /** The parts that a task's own numbers play: "the coefficient is 4", "4 groups". */
+  | 'given'
+  /** "Replace x with 4", "4 in place of x" */
+  | 'replace'
+  /** "4 left", where a language has no verb of `yields` for it. */
+  | 'left'
   | 'option'
   | 'interrogative'
   | 'many'
@@ -39,6 +50,8 @@ export type Role =
   | 'simplify'
   /** Names of notations that a task may ask for. */
   | 'notation'
+  /** Terms that make a task one of spelling or word forms. */
+  | 'grammar'
   | 'ratio'
   /** The word in the ratio "2 to 3". */
   | 'to'

@@ -2,7 +2,14 @@ import { Fraction } from 'fraction.js';
 
 import { remember } from '../remember.ts';
 import { evaluate } from './evaluate.ts';
-import { childrenOf, isOperation, nodesOf, withoutSign, type Expression } from './expression.ts';
+import {
+  childrenOf,
+  isOperation,
+  nodesOf,
+  numberNode,
+  withoutSign,
+  type Expression,
+} from './expression.ts';
 
 /** How a value is written. `working` is arithmetic that has yet to be done. */
 type Form = 'decimal' | 'fraction' | 'mixed' | 'scientific' | 'symbolic' | 'working';
@@ -94,6 +101,15 @@ export function bracketCount(expression: Expression): number {
   return termsOf(expression)
     .flatMap((term) => term.factors)
     .reduce((count, factor) => count + countIn(factor), 0);
+}
+
+/** The top and bottom of a fraction, or the brackets of a product. Anything else has no pieces. */
+export function piecesOf(expression: Expression): Expression[] {
+  if (expression.type === 'number' && formOf(expression) === 'fraction') {
+    return [expression.value.n, expression.value.d].map((part) => numberNode(new Fraction(part)));
+  }
+  const brackets = asTerm(expression).factors.filter(isSum);
+  return brackets.length > 1 ? brackets : [];
 }
 
 /** Whether two equal products are made of the same numbers: 2² × 3 and 2 × 2 × 3. */

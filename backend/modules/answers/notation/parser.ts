@@ -69,6 +69,7 @@ export function parseExpression(
       return ['/', at + 1];
     }
     if (token?.kind === 'symbol' || isSign(token, '√')) return ['*', at];
+    if (token?.kind === 'number' && token.glued && isSign(before, ')')) return ['*', at];
     if (isSign(token, '(')) {
       const isAlgebra = tokens.slice(at + 1, at + 4).some(({ kind }) => kind === 'symbol');
       return token?.glued || isSign(before, ')') || isAlgebra ? ['*', at] : null;

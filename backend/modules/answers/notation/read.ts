@@ -9,7 +9,7 @@ import { scan } from './scan.ts';
 import { findStatements, isFull, type Statement } from './statements.ts';
 import { markSymbols, mergeSpokenSigns, ratiosAsFractions } from './symbols.ts';
 import { mergeTimes } from './times.ts';
-import type { Token } from './token.ts';
+import { isSign, type Token } from './token.ts';
 
 /** What the question settles about the texts around it. */
 export type Context = {
@@ -33,6 +33,9 @@ export type Reading = {
   isCutShort: boolean;
 };
 
+const COMMA_OF_POINT = /(?<=\(-?\d{1,3}),(?=\d\d?\))/g;
+const DOT_OF_TIME = /(?<=\b\d\d?)\.(?=[0-5]\d(?!\d))/g;
+
 /** The one reader of notation: questions, keys, children's messages and the tutor's replies. */
 export function read(
   source: string,
@@ -42,7 +45,8 @@ export function read(
   const spoken = languageOf(text, language);
   const lexicon = LEXICONS[spoken];
   if (lexicon.compoundSeam) text = text.replace(lexicon.compoundSeam, ' ');
-  if (colon === 'time') text = text.replace(/(?<=\b\d\d?)\.(?=[0-5]\d(?!\d))/g, ':');
+  if (language === 'en') text = text.replace(COMMA_OF_POINT, ', ');
+  if (colon === 'time') text = text.replace(DOT_OF_TIME, ':');
 
   const scanned = scan(text.slice(0, MAX_TEXT_LENGTH), spoken, language);
   let tokens = scanned.slice(0, MAX_TOKENS);
@@ -81,6 +85,13 @@ export function splitReading(
     else items.at(-1)?.push(token);
   }
   return items.filter((item) => item.length > 0).map((item) => readTokens(item, lexicon));
+}
+
+export function splitList(text: Reading): Reading[] {
+  return splitReading(
+    text,
+    (token) => isSign(token, ',;/?\n') || text.lexicon.hasRole(token, 'or')
+  );
 }
 
 /** The tokens that belong to none of the spans. */

@@ -63,7 +63,7 @@ function standsInFormula(tokens: Token[], index: number, lexicon: Lexicon): bool
   // The "y" of "3 y -3" is followed by a negative number, not by a subtraction.
   const startsNumber = isSign(after, '-+±√') && !after?.glued && tokens[index + 2]?.glued === true;
   return (
-    isOperator(before) ||
+    isOperator(isSign(before, '(') ? tokens[index - 2] : before) ||
     (isOperator(after) && !startsNumber) ||
     (isSign(after, '(') && !!after?.glued)
   );

@@ -58,7 +58,8 @@ function timeAt(tokens: Token[], index: number, lexicon: Lexicon): Merge | null 
     if (pattern === BARE_HOUR) break;
 
     const meaning = numberFrom(String(minutes), 'time');
-    const fitsEitherHalf = minutes < HALF_DAY + 60 && !tokens[index]?.raw.startsWith('0');
+    const fitsEitherHalf =
+      pattern.words.includes('H') && minutes < HALF_DAY + 60 && !tokens[index]?.raw.startsWith('0');
     if (fitsEitherHalf) meaning.otherValue = new Fraction((minutes + HALF_DAY) % DAY);
     return { end, meaning };
   }

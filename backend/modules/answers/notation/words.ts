@@ -10,8 +10,8 @@ export const CLAUSE_ENDS = `${SENTENCE_ENDS},;`;
 
 const MATHS_SIGNS = '+*/÷^√%<>≤≥≠±|∞';
 const MAX_ENDING = 2;
-// Genotypes differ by their capitals alone: Aa, AA, aa.
-const GENOTYPE = /^(?:([a-z])\1)+$/;
+// Genotypes (Aa, AA, aa) and some units (mW, MW) differ by their capitals alone.
+const CASE_MATTERS = /^(?:([a-z])\1)+$|^m(?:[jvwω]|hz)$/;
 
 /** Whether a token says something of its own, unlike punctuation and "I think it's". */
 export function isContent(token: Token, { hasRole }: Lexicon): boolean {
@@ -35,6 +35,19 @@ export function mentions({ tokens, lexicon }: Reading, ...roles: Role[]): boolea
   return tokens.some((token) => lexicon.hasRole(token, ...roles));
 }
 
+/** "It's not 4" denies. "No it's 4" more likely corrects, and "isn't it 4" suggests. */
+export function isDenial({ tokens, lexicon: { hasRole } }: Reading): boolean {
+  const at = tokens.findLastIndex(
+    (token, index) =>
+      hasRole(token, 'not') && (!hasRole(token, 'no') || hasRole(tokens[index - 1], 'is'))
+  );
+  const next = tokens[at + 1];
+  const isQuestion =
+    tokens.some((token) => isSign(token, '?')) ||
+    (hasRole(next, 'filler') && !hasRole(next, 'particle'));
+  return at >= 0 && !isQuestion && !isSign(next, CLAUSE_ENDS);
+}
+
 export function contentOf({ tokens, lexicon }: Pick<Reading, 'tokens' | 'lexicon'>): Token[] {
   return tokens.filter((token) => isContent(token, lexicon));
 }
@@ -43,7 +56,7 @@ export function contentOf({ tokens, lexicon }: Pick<Reading, 'tokens' | 'lexicon
 export function wordingOf({ tokens }: Pick<Reading, 'tokens'>): string {
   return tokens
     .filter((token) => !isSign(token, `${SENTENCE_ENDS}"'«»“”„¿¡`))
-    .map((token) => (GENOTYPE.test(token.text) ? token.raw : token.text))
+    .map((token) => (CASE_MATTERS.test(token.text) ? token.raw : token.text))
     .join(' ');
 }
 
@@ -70,7 +83,7 @@ function sharedLength(a: string, b: string): number {
 
 /** Strict, for the checker: the same word but for a short ending. "Solute" is not "solution". */
 export function isSameWord(a: Token, b: Token, { stem }: Lexicon): boolean {
-  if (a.text === b.text) return !GENOTYPE.test(a.text) || a.raw === b.raw;
+  if (a.text === b.text) return !CASE_MATTERS.test(a.text) || a.raw === b.raw;
   if (a.kind === 'number' && b.kind === 'number') return a.value.equals(b.value);
   if (!isWord(a) || !isWord(b)) return false;
   const shared = sharedLength(a.text, b.text);
@@ -93,7 +106,7 @@ function isFormOfWord(a: Token, b: Token, lexicon: Lexicon): boolean {
     return true;
   }
   // Stemmers miss mitochondria and mitochondrion, or photosynthesis and photosynthetic.
-  if (shared >= 6 && ending <= (shared >= 9 ? 3 : MAX_ENDING)) return true;
+  if (shared >= 6 && ending <= (shared >= 9 ? 5 : MAX_ENDING)) return true;
   const [first, second] = [stemsOf(lexicon)(a), stemsOf(lexicon)(b)];
   return (
     (shared > 2 && first.stem === second.stem) ||

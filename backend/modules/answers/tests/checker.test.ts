@@ -22,7 +22,9 @@ describe('forms that other checkers misjudge', () => {
   });
 });
 
-const judged = fixture('notations').filter((row) => row.right ?? row.wrong ?? row.notRight);
+const judged = fixture('notations').filter(
+  (row) => row.right ?? row.wrong ?? row.unknown ?? row.notRight
+);
 
 test.each(judged)('$language: $question', (row) => {
   const key = keyFrom(row);
