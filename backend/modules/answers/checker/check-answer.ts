@@ -7,14 +7,11 @@ import { checkChoice } from './choices.ts';
 import { checkPhrase } from './phrases.ts';
 import { checkValues } from './values.ts';
 
-/** "2,3" may be two roots, "1-3/4" a mixed number, "50/50" a half and "x2" a square. */
+/** "2,3" may be two roots, "1-3/4" a mixed number and "50/50" a half. */
 function otherMeaningOf(claimText: string, { answer }: Expectation): string {
   return answer.results.length > 1
     ? claimText.replaceAll(',', ', ')
-    : claimText
-        .replace(/(?<=\d)-(?=\d+\/\d)/, ' ')
-        .replace(/\b50[-/:]50\b/, '1/2')
-        .replace(/(?<=\p{L})(?=\d)/gu, '^');
+    : claimText.replace(/(?<=\d)-(?=\d+\/\d)/, ' ').replace(/\b50[-/:]50\b/, '1/2');
 }
 
 /** "Not Venus" and "it isn't B" are wrong wherever "Venus" and "B" are right. */

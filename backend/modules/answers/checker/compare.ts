@@ -1,4 +1,4 @@
-import { Fraction } from 'fraction.js';
+import type { Fraction } from 'fraction.js';
 
 import { measureSameThing, PERCENT, type Unit } from '../languages/units.ts';
 import { areEquivalent } from '../maths/equivalence.ts';
@@ -22,7 +22,7 @@ type Likeness = 'same' | 'unsure' | 'different';
 export type Value = Pick<Amount, 'expression' | 'unit' | 'number'>;
 
 // A child who leaves the unit out may be counting in the next one up or down.
-const UNIT_STEPS = [60, 100, 1000].flatMap((step) => [new Fraction(step), new Fraction(1, step)]);
+const UNIT_STEPS = [60, 100, 1000].flatMap((step) => [step, 1 / step]);
 
 const times = (expression: Expression, factor: Fraction) =>
   operation('*', expression, numberNode(factor));
@@ -80,9 +80,9 @@ function compareWithUnits(given: Value, wanted: Value, question: Reading): Liken
     if (!wanted.unit || bare !== 'different') return bare;
     if (wanted.unit === PERCENT) return scaled(PERCENT.size.inverse());
     const mayBeClockTime = wanted.unit.measure === 's' && isOperation(given.expression, '/');
-    return mayBeClockTime || UNIT_STEPS.some((step) => scaled(step) === 'same')
-      ? 'unsure'
-      : 'different';
+    const ratio = approximate(given.expression) / approximate(wanted.expression);
+    const mayBeNextUnit = UNIT_STEPS.some((step) => Math.abs(ratio * step - 1) < 1e-9);
+    return mayBeClockTime || mayBeNextUnit ? 'unsure' : 'different';
   }
   const { size } = given.unit;
   if (wanted.unit) {

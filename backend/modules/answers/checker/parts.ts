@@ -7,8 +7,11 @@ import { mentions } from '../notation/words.ts';
 import { compareValues } from './compare.ts';
 import { judgeForm } from './form.ts';
 
+const namesOtherUnknown = (given: Result, wanted: Result) =>
+  !!given.unknown && !!wanted.unknown && given.unknown !== wanted.unknown;
+
 function judgeResult(given: Result, wanted: Result, question: Reading): Verdict {
-  if (given.unknown && wanted.unknown && given.unknown !== wanted.unknown) return 'unknown';
+  if (namesOtherUnknown(given, wanted)) return 'unknown';
   const likeness = compareValues(given, wanted, question);
   if (likeness === 'unsure') return 'unknown';
   if (given.relation !== wanted.relation) return given.unknown ? 'wrong' : 'unknown';
@@ -42,13 +45,13 @@ export function judgeParts(parts: Result[], answer: Answer, question: Reading): 
     const usesEveryPart = given.every((_, index) => table.some((row) => row[index] === 'right'));
     return isOrderFree && usesEveryPart ? 'right' : 'unknown';
   }
-  const isMissed = (row: Verdict[], target: Result | undefined) =>
-    row.includes('wrong') &&
-    row.every(
-      (verdict, index) =>
-        verdict === 'wrong' || (verdict === 'unknown' && given[index]?.unknown !== target?.unknown)
+  const isMissed = (target: Result) => {
+    const tries = given.filter((part) => !namesOtherUnknown(part, target));
+    return (
+      tries.length > 0 && tries.every((part) => judgeResult(part, target, question) === 'wrong')
     );
-  return table.some((row, index) => isMissed(row, wanted[index])) ? 'wrong' : 'unknown';
+  };
+  return wanted.some(isMissed) ? 'wrong' : 'unknown';
 }
 
 function missesAll(part: Result, wanted: Result[], question: Reading): boolean {

@@ -2,7 +2,7 @@ import { MAX_MENTIONS } from '../limits.ts';
 import type { Span } from '../notation/amounts.ts';
 import type { Reading } from '../notation/read.ts';
 import { isSign, isSpelt, type Token } from '../notation/token.ts';
-import { contentOf, formsIn, holdsWord, isContent } from '../notation/words.ts';
+import { contentOf, formsIn, holdsWord } from '../notation/words.ts';
 import { isStatedAsResult } from './stating.ts';
 
 /** A sentence is given away by most of its words, a short answer only by all of them. */
@@ -24,7 +24,8 @@ export function findWords({ tokens, lexicon }: Reading, words: Token[]): Span[] 
   const hits = tokens.flatMap((token, index) => {
     // "An interesting guess" does not tell "interest".
     const forms = formsIn({ tokens: words, lexicon }, token).filter(
-      (word) => isContent(token, lexicon) || !isContent(word, lexicon)
+      (word) =>
+        !lexicon.hasRole(token, 'filler') || word.isKeyword === true || word.text === token.text
     );
     const matched = forms.length > 0 ? forms : words.filter((word) => isBuiltOn(token, word));
     return matched.length > 0 ? [{ index, matched }] : [];
