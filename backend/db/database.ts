@@ -41,7 +41,8 @@ async function retryDeadlocks<Result>(attempt: () => Promise<Result>) {
     try {
       return await attempt();
     } catch (error) {
-      if (codeOf(error) !== 'ER_LOCK_DEADLOCK' || tries === DEADLOCK_TRIES) throw error;
+      if (codeOf(error) !== 'ER_LOCK_DEADLOCK') throw error;
+      if (tries === DEADLOCK_TRIES) throw new Outage(error);
     }
   }
 }
