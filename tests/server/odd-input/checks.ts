@@ -7,7 +7,11 @@ import { startModelServer } from '../support/model-server.ts';
 export async function backendWithModel() {
   const model = await startModelServer(teacher);
   afterAll(model.close);
-  const environment = { ...model.environment, TRUSTED_PROXIES: '1' };
+  const environment = {
+    ...model.environment,
+    TRUSTED_PROXIES: '1',
+    SIGN_IN_MAILS_PER_CLIENT: '10000',
+  };
   return { model, backend: await backendForFile({ environment }) };
 }
 

@@ -18,11 +18,11 @@ ROUTES.delete('ALL /*');
 
 const RUNS_PER_PART = 25;
 
-/** Leaves % alone, so that broken escapes reach the server. */
-const inAddress = (value) =>
-  encodeURIComponent(
-    (typeof value === 'string' ? value : String(JSON.stringify(value))).toWellFormed()
-  ).replaceAll('%25', '%');
+/** Leaves % alone, so that broken escapes get through. Node itself refuses addresses over 16 KB. */
+function inAddress(value) {
+  const text = typeof value === 'string' ? value : String(JSON.stringify(value));
+  return encodeURIComponent(text.slice(0, 1000).toWellFormed()).replaceAll('%25', '%');
+}
 
 /** Not through `fetch`, which would mend or refuse much of this. */
 async function send(route, { token, id, fields, headers, body }) {
