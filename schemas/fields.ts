@@ -9,7 +9,10 @@ export const wholeNumber = ({ min, max }: { min: number; max: number }) =>
 
 /** NUL, or the half of an emoji that a field's length limit leaves behind. */
 const DEBRIS = /^[\0\ud800-\udfff]$/;
-const withoutDebris = (text: string) => [...text].filter((sign) => !DEBRIS.test(sign)).join('');
+const withoutDebris = (text: string) =>
+  Array.from(text)
+    .filter((sign) => !DEBRIS.test(sign))
+    .join('');
 
 /** Text as it was typed: trimmed and composed, with its line breaks. It may be blank. */
 export const typedText = (maxLength: number, tooLong: Reason) =>

@@ -72,10 +72,9 @@ export async function checkBackend(scratch: string): Promise<string[]> {
   );
 
   const { environment, remove } = await createScratch();
-  const { PATH, HOME } = process.env;
   const problems = await runProblems(copy, {
-    PATH,
-    HOME,
+    PATH: process.env.PATH,
+    HOME: process.env.HOME,
     ...environment,
     ...UNUSED_SERVICES,
   }).finally(remove);
