@@ -1,7 +1,6 @@
 import { Fraction } from 'fraction.js';
 
-import { remember } from '../remember.ts';
-import { PI, type Expression, type Operator } from './expression.ts';
+import { PI, rememberCompound, type Expression, type Operator } from './expression.ts';
 
 // Every intermediate result stays below this size, so no input can make a step slow.
 const MAX_BITS = 256;
@@ -35,7 +34,7 @@ const EXACT: Record<Operator, (left: Fraction, right: Fraction) => Fraction | nu
 };
 
 /** The exact value, or null when it is undefined, irrational or too large. */
-export const evaluate = remember((expression: Expression): Fraction | null => {
+export const evaluate = rememberCompound((expression): Fraction | null => {
   switch (expression.type) {
     case 'number':
       return expression.value;

@@ -1,9 +1,8 @@
 import { Fraction } from 'fraction.js';
 import { Polynomial, type PolynomialField } from 'polynomial';
 
-import { remember } from '../remember.ts';
 import { bitsOf, evaluate } from './evaluate.ts';
-import { childrenOf, type Expression } from './expression.ts';
+import { childrenOf, rememberCompound, type Expression } from './expression.ts';
 import { shapeOf } from './shape.ts';
 
 type Terms = Polynomial<Fraction>;
@@ -34,7 +33,7 @@ const term = (coefficient: Fraction, exponent = 0): Terms =>
 
 const ONE = term(new Fraction(1));
 
-const sizeOf = remember(({ coeff }: Terms) => {
+function sizeOf({ coeff }: Terms) {
   const powersIn = (exponent: number): number[] =>
     exponent === 0 ? [] : [exponent % LETTER_STEP, ...powersIn(Math.floor(exponent / LETTER_STEP))];
   return {
@@ -42,7 +41,7 @@ const sizeOf = remember(({ coeff }: Terms) => {
     power: Math.max(0, ...Object.keys(coeff).map(Number).flatMap(powersIn)),
     bits: Math.max(0, ...Object.values(coeff).map(bitsOf)),
   };
-});
+}
 
 function multiply(left: Terms, right: Terms): Terms | null {
   if (left === ONE || right === ONE) return left === ONE ? right : left;
@@ -85,12 +84,15 @@ function actsAsLetter(expression: Expression): boolean {
   );
 }
 
-/** The shapes of the parts that act as letters. */
-export const lettersOf = remember((expression: Expression): string[] => {
+function findLetters(expression: Expression): string[] {
   if (evaluate(expression)) return [];
-  if (actsAsLetter(expression)) return [shapeOf(expression)];
-  return [...new Set(childrenOf(expression).flatMap(lettersOf))];
-});
+  return actsAsLetter(expression)
+    ? [shapeOf(expression)]
+    : childrenOf(expression).flatMap(findLetters);
+}
+
+/** The shapes of the parts that act as letters. */
+export const lettersOf = rememberCompound(findLetters);
 
 function multiplyOut(expression: Expression, letters: string[]): Quotient | null {
   const value = evaluate(expression);
@@ -100,7 +102,7 @@ function multiplyOut(expression: Expression, letters: string[]): Quotient | null
     return place < 0 ? null : quotient(term(new Fraction(1), LETTER_STEP ** place));
   }
 
-  const [a, b] = childrenOf(expression).map((child) => expand(child, letters));
+  const [a, b] = childrenOf(expression).map((child) => multiplyOut(child, letters));
   if (!a) return null;
   if (expression.type === 'negate') return { ...a, top: a.top.neg() };
   if (expression.type === 'percent') return { ...a, bottom: a.bottom.mul(100) };
@@ -122,7 +124,7 @@ function multiplyOut(expression: Expression, letters: string[]): Quotient | null
   }
 }
 
-const expansionsOf = remember<Expression, Map<string, Quotient | null>>(() => new Map());
+const expansionsOf = rememberCompound(() => new Map<string, Quotient | null>());
 
 /** An expression as one polynomial over another. Null when it is too large or has other letters. */
 export function expand(expression: Expression, letters: string[]): Quotient | null {

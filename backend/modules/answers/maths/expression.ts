@@ -38,9 +38,18 @@ export function nodesOf(expression: Expression): Expression[] {
   return nodes;
 }
 
-export const unknownsOf = remember((expression: Expression): string[] => {
-  if (expression.type === 'symbol') return expression.name === PI ? [] : [expression.name];
-  return [...new Set(childrenOf(expression).flatMap(unknownsOf))];
+/** A lone number or letter costs less to work out again than to remember. */
+export function rememberCompound<Result>(workOut: (expression: Expression) => Result) {
+  const remembered = remember(workOut);
+  return (expression: Expression): Result =>
+    expression.type === 'number' || expression.type === 'symbol'
+      ? workOut(expression)
+      : remembered(expression);
+}
+
+export const unknownsOf = rememberCompound((expression): string[] => {
+  const names = nodesOf(expression).flatMap((node) => (node.type === 'symbol' ? [node.name] : []));
+  return [...new Set(names)].filter((name) => name !== PI);
 });
 
 /** The expression with a value in the place of every unknown. */

@@ -2,16 +2,16 @@ import { Fraction } from 'fraction.js';
 
 import { evaluate } from './evaluate.ts';
 import { expand } from './expand.ts';
-import { nodesOf, numberNode, type Expression } from './expression.ts';
+import { isOperation, nodesOf, numberNode, type Expression } from './expression.ts';
 
 type Coefficients = { constant: Fraction; linear: Fraction; quadratic: Fraction };
 
 /** Null unless the expression is a polynomial in `unknown` alone, of degree two at most. */
 export function coefficientsOf(expression: Expression, unknown: string): Coefficients | null {
   // To divide by the unknown anywhere, even in 1/(1/x), may rule a root out.
-  const isPolynomial = nodesOf(expression).every(
-    (part) => expand(part, [unknown])?.bottom.degree() === 0
-  );
+  const isPolynomial = nodesOf(expression)
+    .filter((part) => isOperation(part, '/', '^'))
+    .every((part) => expand(part, [unknown])?.bottom.degree() === 0);
   const expanded = expand(expression, [unknown]);
   if (!isPolynomial || !expanded || expanded.top.degree() > 2) return null;
   const { coeff } = expanded.top.div(expanded.bottom);

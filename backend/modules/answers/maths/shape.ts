@@ -1,12 +1,12 @@
 import { Fraction } from 'fraction.js';
 
-import { remember } from '../remember.ts';
 import { evaluate } from './evaluate.ts';
 import {
   childrenOf,
   isOperation,
   nodesOf,
   numberNode,
+  rememberCompound,
   withoutSign,
   type Expression,
 } from './expression.ts';
@@ -39,7 +39,7 @@ function termsOf(expression: Expression): Term[] {
 const isSum = (expression: Expression) => isOperation(expression, '+', '-');
 
 /** A text that two expressions share when they differ only in the order of terms and factors. */
-export const shapeOf = remember((expression: Expression): string => {
+export const shapeOf = rememberCompound((expression): string => {
   if (expression.type === 'symbol') return expression.name;
   if (expression.type === 'number') {
     return expression.text.includes('/') ? expression.text : `#${expression.value.toFraction()}`;
