@@ -1,5 +1,5 @@
 import { randomUUID } from 'expo-crypto';
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 
 import { i18n } from '@/lib/i18n';
@@ -42,6 +42,7 @@ export function useDraftPhoto(place: DraftPlace, report: (problem: PhotoProblem 
 /** If the system closed the app while the camera was open, takes the child back to their draft. */
 export function useInterruptedPhoto() {
   const { photos } = useServices();
+  const router = useRouter();
   const childId = useSignedInChild()?.id;
 
   useEffect(() => {
@@ -53,5 +54,5 @@ export function useInterruptedPhoto() {
       else showToast(i18n.t('tutor:photo.lost'), 'error');
       router.navigate(`/child/${place.screen}/${place.id}`);
     });
-  }, [childId, photos]);
+  }, [childId, photos, router]);
 }

@@ -1,7 +1,8 @@
 import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { refusal } from '@/tests/app/render-app';
+import { setAwaitingPhoto } from '@/state/drafts';
+import { MIA, refusal } from '@/tests/app/render-app';
 
 import { openAsChild, press, session, turn, type } from './lesson';
 
@@ -79,6 +80,13 @@ test('a photo alone is a question, and its local copy goes once it is sent', asy
   expect(sent('POST /media')).toHaveLength(1);
   expect(sent(SEND)).toMatchObject([{ body: { text: '', imageKey: 'key', inputMode: 'photo' } }]);
   expect(services.photos.discard.mock.calls).toMatchObject([[{ uri: 'file:///photo.jpg' }]]);
+});
+
+test('a photo that was lost when the system closed the app is asked for again', async () => {
+  await setAwaitingPhoto({ childId: MIA.id, screen: 'ask', id: 'chess' });
+  const { getPathname } = await openAsChild('/child');
+  expect(await screen.findByText(/Please take it again/)).toBeOnTheScreen();
+  await waitFor(() => expect(getPathname()).toBe('/child/ask/chess'));
 });
 
 test('a sign key types at the cursor', async () => {
