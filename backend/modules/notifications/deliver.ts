@@ -37,17 +37,19 @@ async function deliver(deps: Deps, notification: Notification) {
   const morning = target.kind === 'inactivity' && endOfQuietHours(deps.clock.now(), timezone);
   if (morning) return morning;
 
-  const { isReached, waits } = await pushToDevices(deps, familyId, { id, ...words, target });
+  const push = { id, ...words, target };
+  const { isReached, wasMailed, waits } = await pushToDevices(deps, familyId, push);
   const wait = Math.max(backOff(tries), ...waits);
   const nextTry = after(deps.clock.now(), wait);
   const nextPush = waits.length > 0 ? nextTry : undefined;
-  const canWaitForPush = nextPush && wait <= PATIENCE && target.kind !== 'safety';
-  if (isReached || canWaitForPush || !email) return nextPush;
+  // A phone can be muted and a mail can lie unread, so a safety alert goes both ways.
+  const goesBothWays = target.kind === 'safety';
+  const isPushEnough = !goesBothWays && (isReached || (nextPush && wait <= PATIENCE));
+  if (isPushEnough || wasMailed || !email) return nextPush;
 
   if (!(await tryMail(deps, { ...recipient, email }, words))) return nextTry;
   await recordAnswer(deps, id, BY_MAIL, true);
-  // A mail can lie unread, so a safety alert still goes on to the phone.
-  return target.kind === 'safety' ? nextPush : undefined;
+  return goesBothWays ? nextPush : undefined;
 }
 
 export const deliverNotifications = forDueRows<Notification>(

@@ -61,6 +61,7 @@ export async function pushToDevices(deps: Deps, familyId: string, push: Push) {
     isReached:
       earlier.some(({ accepted }) => accepted) ||
       results.some(({ status }) => status === 'accepted'),
+    wasMailed: earlier.some(({ token }) => token === BY_MAIL),
     waits: results.flatMap((result) => (result.status === 'retry' ? result.waitMs : [])),
   };
 }

@@ -91,6 +91,13 @@ test('a safety alert is mailed at the first failure, once, and still reaches the
   expect([apns.sentTo(token).length, mail().length]).toEqual([3, 1]);
 });
 
+test('a safety alert is mailed even when the phone takes it, since that may be muted', async () => {
+  const { child, token, mail } = await createHousehold(backend);
+  await confide(child);
+  await deliverAfter(0, HOUR);
+  expect([apns.sentTo(token).length, mail().length]).toEqual([1, 1]);
+});
+
 test('a mail that fails is sent later', async () => {
   const { child, token, mail } = await createHousehold(backend);
   apns.answers.set(token, () => [410, 'Unregistered']);
