@@ -44,10 +44,11 @@ export function buildNumerals(vocabulary: Vocabulary): Numerals {
   const parts = valuesByWord(vocabulary.parts);
   const scales = valuesByWord(vocabulary.scales);
   const largestFirst = [...scales].sort(([a, x], [b, y]) => y - x || b.length - a.length);
+  const anyScale = new RegExp([...scales.keys()].join('|'));
   const leadingAnd = new RegExp(`^(${foldWords(vocabulary.roles.and).join('|')})(?=.)`);
 
   function valueOf(text: string, below = Infinity): number | undefined {
-    if (small.has(text)) return small.get(text);
+    if (small.has(text) || !anyScale.test(text)) return small.get(text);
     for (const [word, scale] of largestFirst) {
       const at = scale < below ? text.indexOf(word) : -1;
       if (at < 0) continue;

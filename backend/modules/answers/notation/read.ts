@@ -36,8 +36,7 @@ export type Reading = {
 const COMMA_OF_POINT = /(?<=\(-?\d{1,3}),(?=\d\d?\))/g;
 const DOT_OF_TIME = /(?<=\b\d\d?)\.(?=[0-5]\d(?!\d))/g;
 
-/** The one reader of notation: questions, keys, children's messages and the tutor's replies. */
-export function read(
+function readAfresh(
   source: string,
   { language, unknowns = new Set(), colon, counted, keywords = [] }: Context
 ): Reading {
@@ -67,6 +66,17 @@ export function read(
   const isTooLong =
     Math.max(source.length, text.length) > MAX_TEXT_LENGTH || scanned.length > MAX_TOKENS;
   return isTooLong ? { ...reading, isCutShort: true } : reading;
+}
+
+// The checker puts several questions in a row to one message.
+let last: { source: string; context: Context; reading: Reading } | undefined;
+
+/** The one reader of notation: questions, keys, children's messages and the tutor's replies. */
+export function read(source: string, context: Context): Reading {
+  if (last?.context !== context || last.source !== source) {
+    last = { source, context, reading: readAfresh(source, context) };
+  }
+  return last.reading;
 }
 
 export function readTokens(tokens: Token[], lexicon: Lexicon): Reading {
