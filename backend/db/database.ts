@@ -28,6 +28,7 @@ const codeOf = (error: unknown) => (error as QueryError).code;
 export const isDuplicate = (error: unknown) => codeOf(error) === 'ER_DUP_ENTRY';
 
 function rethrow(error: unknown): never {
+  Error.captureStackTrace(error as QueryError);
   if (isOutage(error as QueryError)) throw new Outage(error);
   if (codeOf(error) === 'ER_NO_REFERENCED_ROW_2') {
     throw new ApiError('not_found', 'It was deleted in the meantime.');
@@ -47,8 +48,13 @@ async function retryDeadlocks<Result>(attempt: () => Promise<Result>) {
   }
 }
 
-const send = async (connection: PoolConnection, sql: string, values?: Value[]) =>
-  (await connection.query(sql, values).catch(rethrow))[0];
+async function send(connection: PoolConnection, sql: string, values?: Value[]) {
+  try {
+    return (await connection.query(sql, values))[0];
+  } catch (error) {
+    rethrow(error);
+  }
+}
 
 function sqlOn(query: (sql: string, values?: Value[]) => Promise<unknown>): Sql {
   const all = <Row>(sql: string, values?: Value[]) => query(sql, values) as Promise<Row[]>;

@@ -33,6 +33,8 @@ export function openPool(url: string, timeoutMs: number) {
     maxIdle: POOL_SIZE - 1,
     idleTimeout: timeoutMs,
     gracefulEnd: true,
+    // It would take a stack trace for every statement. `rethrow` takes one for those that fail.
+    trace: false,
     dateStrings: ['DATE'],
     // MariaDB's JSON is text, so both servers are read as text.
     jsonStrings: true,
