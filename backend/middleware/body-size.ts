@@ -9,20 +9,25 @@ const MULTIPART_FRAMING_BYTES = 4096;
 export const photoTooHeavy = () =>
   new ApiError('too_large', 'The photo is over 5 MB.', { reason: 'photo_too_heavy' });
 
-const jsonLimit = bodyLimit({
-  maxSize: MAX_JSON_BYTES,
-  onError: () => Promise.reject(new ApiError('too_large', 'The body is over 64 KB.')),
-});
-
-const photoLimit = bodyLimit({
-  maxSize: PHOTO.maxBytes + MULTIPART_FRAMING_BYTES,
-  onError: () => Promise.reject(photoTooHeavy()),
-});
-
 /** A body of unknown length is read here, and a phone can lose its signal halfway. */
 function throwUnread(error: unknown): never {
   throw error instanceof ApiError ? error : new ApiError('invalid_input', 'The body was cut off.');
 }
 
+function limitTo(maxSize: number, refusal: () => ApiError): MiddlewareHandler {
+  const limit = bodyLimit({ maxSize, onError: () => Promise.reject(refusal()) });
+  // Hono's limit turns every request into a web stream, which is slow and needless for most.
+  return (c, next) =>
+    c.req.method === 'GET' || Number(c.req.header('Content-Length')) <= maxSize
+      ? next()
+      : limit(c, next).catch(throwUnread);
+}
+
+const jsonLimit = limitTo(
+  MAX_JSON_BYTES,
+  () => new ApiError('too_large', 'The body is over 64 KB.')
+);
+const photoLimit = limitTo(PHOTO.maxBytes + MULTIPART_FRAMING_BYTES, photoTooHeavy);
+
 export const bodySize: MiddlewareHandler = (c, next) =>
-  (c.req.path === '/media' ? photoLimit : jsonLimit)(c, next).catch(throwUnread);
+  (c.req.path === '/media' ? photoLimit : jsonLimit)(c, next);
