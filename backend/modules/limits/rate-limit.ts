@@ -7,34 +7,49 @@ import { ApiError } from '../../errors.ts';
 /** At most `max` hits in the window that opens with the first. */
 export type RateLimit = { name: string; max: number; windowMs: number };
 
+type Charge = { limit: RateLimit; holder: string };
+
 const bucketOf = ({ settings }: Deps, limit: RateLimit, holder: string) =>
   createHmac('sha256', settings.APP_SECRET).update(`${limit.name}:${holder}`).digest('hex');
 
-/** Counts one hit for `holder`, across all processes, and refuses the one past the limit. */
-export async function spend(deps: Deps, limit: RateLimit, holder: string, sql: Sql = deps.db) {
-  const now = deps.clock.now();
-  const resetsAt = after(now, limit.windowMs);
-  const bucket = bucketOf(deps, limit, holder);
-  // LAST_INSERT_ID(n) hands the new count back, so counting and reading are one statement.
-  const { insertId: hits } = await sql.run(
-    `INSERT INTO rate_limits (bucket, hits, resetsAt) VALUES (?, LAST_INSERT_ID(1), ?)
-     ON DUPLICATE KEY UPDATE
-       hits = LAST_INSERT_ID(IF(resetsAt <= ?, 1, hits + 1)),
-       resetsAt = IF(resetsAt <= ?, ?, resetsAt)`,
-    [bucket, resetsAt, now, now, resetsAt]
-  );
-  if (hits <= limit.max) return;
-
-  await refund(deps, limit, holder, sql);
+async function refusal(deps: Deps, sql: Sql, { limit, holder }: Charge, now: Date) {
   const window = await sql.one<{ resetsAt: Date }>(
     'SELECT resetsAt FROM rate_limits WHERE bucket = ?',
-    [bucket]
+    [bucketOf(deps, limit, holder)]
   );
-  throw new ApiError('rate_limited', `Over the limit of ${limit.max} ${limit.name}.`, {
-    retryAfterSeconds: secondsUntil(window?.resetsAt ?? resetsAt, now),
+  return new ApiError('rate_limited', `Over the limit of ${limit.max} ${limit.name}.`, {
+    retryAfterSeconds: secondsUntil(window?.resetsAt ?? after(now, limit.windowMs), now),
     reason: limit.windowMs >= DAY ? 'daily_limit' : undefined,
   });
 }
+
+/**
+ * Counts one hit on each limit, across all processes, and refuses with the last one that is full.
+ * The others are still counted, unless `sql` is a transaction that the refusal rolls back.
+ */
+export async function spendEach(deps: Deps, charges: Charge[], sql: Sql) {
+  const now = deps.clock.now();
+  const buckets = charges.map(({ limit, holder }) => bucketOf(deps, limit, holder));
+  const maxima = charges.map(({ limit }) => limit.max);
+  const rows = charges.map(({ limit }, index) => [buckets[index], 1, after(now, limit.windowMs)]);
+  // LAST_INSERT_ID(n) hands back the place of a full bucket, so one statement counts and checks.
+  const { insertId: place } = await sql.run(
+    `INSERT INTO rate_limits (bucket, hits, resetsAt) VALUES ?
+     ON DUPLICATE KEY UPDATE
+       hits = CASE
+         WHEN resetsAt <= ? THEN 1
+         WHEN hits < CAST(ELT(FIELD(bucket, ?), ?) AS SIGNED) THEN hits + 1
+         WHEN LAST_INSERT_ID(FIELD(bucket, ?)) THEN hits
+       END,
+       resetsAt = IF(resetsAt <= ?, VALUES(resetsAt), resetsAt)`,
+    [rows, now, buckets, maxima, buckets, now]
+  );
+  const full = charges[place - 1];
+  if (full) throw await refusal(deps, sql, full, now);
+}
+
+export const spend = (deps: Deps, limit: RateLimit, holder: string, sql: Sql = deps.db) =>
+  spendEach(deps, [{ limit, holder }], sql);
 
 /** For limits on failures: spending first and refunding a success also holds parallel guesses. */
 export async function refund(deps: Deps, limit: RateLimit, holder: string, sql: Sql = deps.db) {

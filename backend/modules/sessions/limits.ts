@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '../../clock.ts';
 import type { Sql } from '../../db/database.ts';
 import type { Deps } from '../../deps.ts';
-import { spend, type RateLimit } from '../limits/rate-limit.ts';
+import { spendEach, type RateLimit } from '../limits/rate-limit.ts';
 import type { Pupil } from './pupil.ts';
 
 /** The child's and the tutor's together. */
@@ -23,8 +23,15 @@ export const MODEL_CALLS: RateLimit = {
   windowMs: DAY,
 };
 
+const messageCharges = ({ childId, familyId }: Pupil) => [
+  { limit: CHILD_MESSAGES, holder: childId },
+  { limit: FAMILY_MESSAGES, holder: familyId },
+];
+
 /** A new session counts as a message too. */
-export async function spendMessage(deps: Deps, { childId, familyId }: Pupil, tx: Sql) {
-  await spend(deps, CHILD_MESSAGES, childId, tx);
-  await spend(deps, FAMILY_MESSAGES, familyId, tx);
-}
+export const spendMessage = (deps: Deps, pupil: Pupil, tx: Sql) =>
+  spendEach(deps, messageCharges(pupil), tx);
+
+/** A message and its first model call. */
+export const spendTurn = (deps: Deps, pupil: Pupil, tx: Sql) =>
+  spendEach(deps, [...messageCharges(pupil), { limit: MODEL_CALLS, holder: pupil.familyId }], tx);

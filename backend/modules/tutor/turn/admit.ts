@@ -4,8 +4,7 @@ import { after } from '../../../clock.ts';
 import type { Sql } from '../../../db/database.ts';
 import type { Deps } from '../../../deps.ts';
 import { ApiError, notFound } from '../../../errors.ts';
-import { spend } from '../../limits/rate-limit.ts';
-import { MAX_SESSION_MESSAGES, MODEL_CALLS, spendMessage } from '../../sessions/limits.ts';
+import { MAX_SESSION_MESSAGES, spendTurn } from '../../sessions/limits.ts';
 import { readMessages } from '../../sessions/messages.ts';
 import { requireStanding, STANDING_COLUMNS, type Standing } from '../../sessions/pupil.ts';
 import { SESSION_COLUMNS, toSession, type SessionRow } from '../../sessions/session-row.ts';
@@ -98,7 +97,6 @@ export const admit = (deps: Deps, request: TurnRequest) =>
     requireStanding(row, deps.clock.now(), { isNewQuestion: row.answerKey === null });
     if (!leaseHolder) throw turnInProgress();
     if (request.message && history.length >= MAX_SESSION_MESSAGES) throw sessionTooLong();
-    await spendMessage(deps, request, tx);
-    await spend(deps, MODEL_CALLS, request.familyId, tx);
+    await spendTurn(deps, request, tx);
     return { lesson: toLesson(row, history), subjectId: row.subjectId, leaseHolder };
   });
