@@ -1,7 +1,7 @@
-import { APIError, OpenAI } from 'openai';
 import { z } from 'zod';
 import { ApiError } from '../errors.ts';
-import { wholeNumberSetting, type Settings } from '../settings.ts';
+import { wholeNumberSetting } from '../settings.ts';
+import { postJson } from './post-json.ts';
 
 export type ModelMessage = { role: 'user' | 'assistant'; text: string; jpeg?: Buffer };
 
@@ -59,13 +59,15 @@ const completionSchema = z.object({
     .catch(undefined),
 });
 
+const filteredSchema = z.object({ error: z.object({ code: z.literal('content_filter') }) });
+
 const unavailable = (why: string) =>
   new ApiError('tutor_unavailable', `The model did not answer (${why}).`);
 
-function toChatMessage({ role, text, jpeg }: ModelMessage): OpenAI.ChatCompletionMessageParam {
+function toChatMessage({ role, text, jpeg }: ModelMessage) {
   if (!jpeg) return { role, content: text };
   const url = `data:image/jpeg;base64,${jpeg.toString('base64')}`;
-  const photo = { type: 'image_url', image_url: { url } } as const;
+  const photo = { type: 'image_url', image_url: { url } };
   return { role: 'user', content: text ? [{ type: 'text', text }, photo] : [photo] };
 }
 
@@ -89,42 +91,30 @@ function readCompletion(body: unknown): ModelReply {
   return { text, ending: reason === 'length' ? 'cut_off' : 'complete', tokens };
 }
 
-export function createModelClient(
-  settings: z.infer<typeof modelSettingsSchema> & Pick<Settings, 'MODEL_TIMEOUT_MS'>
-): Model {
+export function createModelClient(settings: z.infer<typeof modelSettingsSchema>): Model {
+  const url = new URL(settings.MODEL_URL);
+  url.pathname = url.pathname.replace(/\/?$/, '/chat/completions');
   const headers = {
-    Accept: 'application/json',
-    'Content-Type': 'application/json',
+    'User-Agent': 'Askling',
     ...(settings.MODEL_KEY && { Authorization: `Bearer ${settings.MODEL_KEY}` }),
   };
-  const client = new OpenAI({
-    baseURL: settings.MODEL_URL,
-    apiKey: settings.MODEL_KEY ?? 'none',
-    maxRetries: 0,
-    timeout: settings.MODEL_TIMEOUT_MS,
-    logLevel: 'off',
-    // The library's own headers describe this host and carry whatever OPENAI_* variables hold.
-    fetch: (url, init) => fetch(url, { ...init, headers }),
-  });
 
   return {
-    complete: ({ format, system, messages }, signal) =>
-      client.chat.completions
-        .create(
-          {
-            ...settings.MODEL_EXTRA_BODY,
-            model: settings.MODEL_NAME,
-            [settings.MODEL_MAX_TOKENS_FIELD]: settings.MODEL_MAX_TOKENS,
-            messages: [{ role: 'system', content: system }, ...messages.map(toChatMessage)],
-            response_format: { type: 'json_schema', json_schema: { ...format, strict: true } },
-          },
-          { signal }
-        )
-        .then(readCompletion, (error: unknown): ModelReply => {
-          // An endpoint's error can quote the chat, so only its status is kept.
-          if (!(error instanceof APIError)) throw unavailable('unreadable response');
-          if (error.code === 'content_filter') return { text: '', ending: 'refused' };
-          throw unavailable(String(error.status ?? 'no connection'));
-        }),
+    async complete({ format, system, messages }, signal) {
+      const request = {
+        ...settings.MODEL_EXTRA_BODY,
+        model: settings.MODEL_NAME,
+        [settings.MODEL_MAX_TOKENS_FIELD]: settings.MODEL_MAX_TOKENS,
+        messages: [{ role: 'system', content: system }, ...messages.map(toChatMessage)],
+        response_format: { type: 'json_schema', json_schema: { ...format, strict: true } },
+      };
+      const { status, body } = await postJson(url, request, { headers, signal }).catch(() => {
+        throw unavailable('no connection');
+      });
+      if (status === 200) return readCompletion(body);
+      if (filteredSchema.safeParse(body).success) return { text: '', ending: 'refused' };
+      // An endpoint's error can quote the chat, so only its status is kept.
+      throw unavailable(String(status));
+    },
   };
 }

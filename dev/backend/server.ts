@@ -37,7 +37,7 @@ export async function startDevBackend(environment: Environment, overrides: Parti
     clock: standIns.clock,
     mailer: standIns.mailbox,
     model: environment.MODEL_URL
-      ? createModelClient({ ...settings, ...parseSettings(modelSettingsSchema, environment) })
+      ? createModelClient(parseSettings(modelSettingsSchema, environment))
       : standInTutor,
     photos: await openPhotoFolder(settings.MEDIA_DIR),
     facebook: facebookAccounts,

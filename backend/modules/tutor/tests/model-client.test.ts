@@ -1,9 +1,6 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { completion, EQUATION, ok, scriptedBackend, turnJson } from './support.ts';
 
-vi.stubEnv('OPENAI_API_KEY', 'stray-key');
-vi.stubEnv('OPENAI_ORG_ID', 'stray-organisation');
-vi.stubEnv('OPENAI_CUSTOM_HEADERS', 'X-Stray: stray');
 const { model, backend, emptyChat, openChat } = await scriptedBackend({
   MODEL_KEY: 'our-key',
   MODEL_TIMEOUT_MS: '3000',
@@ -18,7 +15,9 @@ test('the request is a strict schema call that says nothing about this host', as
   const [{ path, headers, body }] = model.calls;
   expect(path).toBe('/v1/chat/completions');
   expect(headers.authorization).toBe('Bearer our-key');
-  expect(JSON.stringify(headers)).not.toMatch(/stainless|stray/i);
+  expect(Object.keys(headers).sort().join(' ')).toBe(
+    'accept authorization connection content-length content-type host user-agent'
+  );
   expect(Object.keys(body).sort()).toEqual([
     'max_completion_tokens',
     'messages',
