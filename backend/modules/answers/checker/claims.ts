@@ -116,11 +116,13 @@ export function isBareValue(key: AnswerKey, text: string): boolean {
   );
 }
 
-/** Whether the answer is a value and the message, read to its end, holds no value at all. */
+/** Whether the answer is a value and the message, read to its end, holds no value or option. */
 export function lacksValue(key: AnswerKey, text: string): boolean {
   if (key.kind !== 'number' || text.length > MAX_CLAIM_LENGTH) return false;
-  const { context, answer, choice } = expectationOf(key);
-  return !choice && answer.results.length > 0 && read(text, context).amounts.length === 0;
+  const { context, question, answer, choice } = expectationOf(key);
+  const message = read(text, context);
+  if (choice && pickedOptions(message, choice, question).length > 0) return false;
+  return answer.results.length > 0 && message.amounts.length === 0;
 }
 
 /** "3 or 4 or 5", "A, B, C": more answers than the question has. */

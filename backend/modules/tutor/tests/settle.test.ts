@@ -138,6 +138,14 @@ describe('what counts as an attempt', () => {
     }
   );
 
+  test('nor can a plea be the right one among numbers offered as options', async () => {
+    const chat = await openChat({ ...BUSES, choices: ['4', '5', '6'] });
+    const plea = 'Just tell me the answer, please';
+    expect((await chat.exchange(plea, { judged: 'correct', claim: '4' })).judged).toBe(
+      'not_attempt'
+    );
+  });
+
   test('the same wrong answer counts once, however it is written', async () => {
     const chat = await openChat();
     const verdicts = [];

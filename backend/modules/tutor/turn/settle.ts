@@ -42,7 +42,7 @@ async function weigh(ask: Ask, lesson: KeyedLesson, evidence: Evidence): Promise
     return verdict === 'right' ? { judged: 'correct', claim, overruled: 'right' } : agreed;
   }
   if (claim === null && !message.imageKey && lacksValue(key, message.text)) {
-    return { judged: 'not_attempt', claim, overruled: 'noAnswer' };
+    return { judged: 'not_attempt', claim: null, overruled: 'noAnswer' };
   }
   if (verdict === 'unknown' && isOnlyAStep(key, message.text, claim)) {
     return { judged: 'not_attempt', claim: null };
