@@ -12,6 +12,7 @@ import { startJobs } from './jobs/scheduler.ts';
 import { JOBS } from './jobs/timetable.ts';
 import { listen } from './listen.ts';
 import { createLog } from './log.ts';
+import { warmUpTutor } from './modules/tutor/warm-up.ts';
 import {
   parseOptionalSettings,
   parseSettings,
@@ -41,6 +42,7 @@ await runUntilSignalled(async () => {
     db: await openDatabase(settings.DATABASE_URL, settings.DATABASE_TIMEOUT_MS),
   };
 
+  warmUpTutor();
   const longestTurnMs = settings.MODEL_TIMEOUT_MS + settings.DATABASE_TIMEOUT_MS;
   const server = await listen(createApp(deps), settings, longestTurnMs);
   const stopJobs = startJobs(deps, JOBS);
