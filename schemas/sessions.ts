@@ -91,8 +91,6 @@ export const profileSchema = z.object({
   name: z.string(),
   grade: z.int().nullable(),
   lessonLanguage: lessonLanguageSchema.nullable(),
-  /** Why a new session would be refused, if it would. */
-  blockedBy: z.enum(['consent_needed', 'sessions_used_up']).nullable(),
   openSession: z
     .object({ id: idSchema, subject: subjectLabelSchema, question: z.string() })
     .nullable(),

@@ -1,4 +1,3 @@
-import type { Profile } from '../../../schemas/sessions.ts';
 import type { Sql } from '../../db/database.ts';
 import { ApiError, notFound } from '../../errors.ts';
 import { mayStartSession, sessionsUsedUp, type Plan } from '../billing/access.ts';
@@ -12,16 +11,10 @@ export type Standing = Plan & { consentVersion: number | null };
 export const STANDING_COLUMNS =
   'f.consentVersion, f.trialSessionsUsed, f.subscriptionStatus, f.subscriptionExpiresAt';
 
-export function newQuestionBlock(standing: Standing, now: Date): Profile['blockedBy'] {
-  if (!hasConsented(standing)) return 'consent_needed';
-  return mayStartSession(standing, now) ? null : 'sessions_used_up';
-}
-
 /** A chat whose question is fixed may finish after the trial or the subscription has ended. */
 export function requireStanding(standing: Standing, now: Date, { isNewQuestion = true } = {}) {
-  const block = newQuestionBlock(standing, now);
-  if (block === 'consent_needed') throw new ApiError(block, 'A parent has to agree first.');
-  if (block && isNewQuestion) throw sessionsUsedUp();
+  if (!hasConsented(standing)) throw new ApiError('consent_needed', 'A parent has to agree first.');
+  if (isNewQuestion && !mayStartSession(standing, now)) throw sessionsUsedUp();
 }
 
 /** Everything that starts, changes or ends one of a child's sessions takes this lock first. */

@@ -9,10 +9,10 @@ import { startSession } from './start-session.ts';
 
 export const sessionRoutes = (deps: Deps) =>
   new Hono()
-    .get('/me', childOnly(deps), async (c) => c.json(await readProfile(deps, c.var.childId)))
+    .get('/me', childOnly(deps), async (c) => c.json(await readProfile(deps.db, c.var.childId)))
     .patch('/me', childOnly(deps), valid('json', profileChangesSchema), async (c) => {
       await rememberLessonLanguage(deps.db, c.var.childId, c.req.valid('json').lessonLanguage);
-      return c.json(await readProfile(deps, c.var.childId));
+      return c.json(await readProfile(deps.db, c.var.childId));
     })
     .post('/sessions', childOnly(deps), valid('json', newSessionSchema), async (c) =>
       c.json(await startSession(deps, c.var, c.req.valid('json')), 201)
