@@ -61,6 +61,12 @@ const withOptionalHardware: ConfigPlugin = (config) =>
     return project;
   });
 
+// The address is fixed at build time, and a phone's release build refuses plain HTTP.
+const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
+if (process.env.NODE_ENV === 'production' && !/^https:\/\/[^\s/]\S*$/.test(apiUrl)) {
+  throw new Error("Set EXPO_PUBLIC_API_URL to the backend's HTTPS address. See docs/phones.md.");
+}
+
 const facebookAppId = process.env.EXPO_PUBLIC_FACEBOOK_APP_ID;
 
 const config: ExpoConfig = {
@@ -81,6 +87,8 @@ const config: ExpoConfig = {
   android: {
     package: APP_ID,
     googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
+    // Saved chats and drafts must not be copied to the device owner's Google account.
+    allowBackup: false,
     softwareKeyboardLayoutMode: 'resize',
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
