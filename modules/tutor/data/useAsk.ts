@@ -7,7 +7,7 @@ import { noteSession, type DraftPlace } from '@/state/drafts';
 
 import { withTurn } from '../logic/chat';
 import { useSaveChat } from './useChat';
-import { useLessonLanguage } from './useProfile';
+import { useLessonLanguage } from './useLessonLanguage';
 import { postMessage, useSendDraft } from './useSendDraft';
 
 /** Opens a session with the drafted question. Only the server says whether the family may. */

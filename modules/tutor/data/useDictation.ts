@@ -4,7 +4,7 @@ import { useServices, type Dictation, type DictationResult } from '@/lib/service
 import { editDraft, getDraft, type DraftPlace } from '@/state/drafts';
 
 import { appendWords } from '../logic/draft';
-import { useLessonLanguage } from './useProfile';
+import { useLessonLanguage } from './useLessonLanguage';
 
 export type SpeechProblem = `speech.${Exclude<DictationResult['status'], 'heard' | 'cancelled'>}`;
 

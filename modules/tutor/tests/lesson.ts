@@ -4,7 +4,7 @@ import { MIA, renderApp } from '@/tests/app/render-app';
 
 export const MATHS = { id: 'maths', key: 'mathematics', name: 'Mathematics' };
 
-const PROFILE = { ...MIA, grade: null, lessonLanguage: null, openSession: null };
+export const PROFILE = { ...MIA, grade: null, lessonLanguage: null, openSession: null };
 
 export const session = (changes = {}) => ({
   id: 'one',

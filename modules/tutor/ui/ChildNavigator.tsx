@@ -1,9 +1,13 @@
 import { Stack } from 'expo-router';
 
+import { useCatchUp } from '@/lib/useCatchUp';
+
 import { useInterruptedPhoto } from '../data/useDraftPhoto';
+import { saveHeldLanguage } from '../data/useLessonLanguage';
 
 export function ChildNavigator() {
   useInterruptedPhoto();
+  useCatchUp(saveHeldLanguage);
   return (
     <Stack screenOptions={{ headerShown: false }}>
       <Stack.Screen name="index" />

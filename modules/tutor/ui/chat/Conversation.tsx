@@ -6,7 +6,7 @@ import { makeStyles } from '@/lib/theme';
 import type { Message } from '@/schemas/sessions';
 import type { Draft } from '@/state/drafts';
 
-import { useLessonLanguage } from '../../data/useProfile';
+import { useLessonLanguage } from '../../data/useLessonLanguage';
 import { useReadAloud } from '../../data/useReadAloud';
 import { appendNew } from '../../logic/chat';
 import { asMessage } from '../../logic/draft';

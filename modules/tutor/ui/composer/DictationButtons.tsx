@@ -11,7 +11,7 @@ import { Text } from '@/components/Text';
 import { makeStyles } from '@/lib/theme';
 import { LESSON_LANGUAGES } from '@/schemas/languages';
 
-import { useChooseLessonLanguage, useLessonLanguage } from '../../data/useProfile';
+import { chooseLessonLanguage, useLessonLanguage } from '../../data/useLessonLanguage';
 import { LANGUAGE_NAMES } from '../../logic/lesson-languages';
 
 type Props = { roomy: boolean; listening: boolean; onPress: () => unknown };
@@ -24,7 +24,6 @@ export function DictationButtons({ roomy, listening, onPress }: Props) {
   const { t } = useTranslation('tutor', { keyPrefix: 'dictation' });
   const language = useLessonLanguage();
   const code = language.toUpperCase();
-  const chooseLanguage = useChooseLessonLanguage();
   const [choosing, setChoosing] = useState(false);
 
   const microphone = listening
@@ -55,7 +54,7 @@ export function DictationButtons({ roomy, listening, onPress }: Props) {
         title={t('language')}
         options={LANGUAGES}
         value={language}
-        onChange={chooseLanguage}
+        onChange={chooseLessonLanguage}
         onClose={() => setChoosing(false)}
       />
     </View>
