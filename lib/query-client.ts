@@ -6,6 +6,7 @@ import Constants from 'expo-constants';
 
 import { isApiError } from '@/lib/api/errors';
 
+const SAVED_PREFIX = 'askling.queries.';
 const KEPT_MS = 14 * 24 * 60 * 60 * 1000;
 // Android cannot read back a stored value over 2 MB, and a Cyrillic letter takes two bytes.
 const MAX_SAVED_CHARACTERS = 900_000;
@@ -21,14 +22,22 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** A sign-in can end with no sign-out, as when the system drops its token. Its copy must go too. */
+async function eraseCopiesExcept(ownKey: string) {
+  const keys = await AsyncStorage.getAllKeys();
+  const strays = keys.filter((key) => key.startsWith(SAVED_PREFIX) && key !== ownKey);
+  await Promise.all(strays.map((key) => AsyncStorage.removeItem(key)));
+}
+
 /**
  * Restores one sign-in's loaded screens and keeps saving them, so that they read offline after a
  * restart. Resolves with the function that erases them.
  */
 export async function openSavedQueries(signInId: string): Promise<() => Promise<void>> {
+  const ownKey = SAVED_PREFIX + signInId;
   let open = true;
   const persister = createAsyncStoragePersister({
-    key: `askling.queries.${signInId}`,
+    key: ownKey,
     retry: removeOldestQuery,
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
@@ -52,7 +61,7 @@ export async function openSavedQueries(signInId: string): Promise<() => Promise<
     },
   });
   // A copy that cannot be read is dropped, and the screens load afresh.
-  await restored.catch(() => undefined);
+  await Promise.allSettled([restored, eraseCopiesExcept(ownKey)]);
 
   return async () => {
     open = false;
