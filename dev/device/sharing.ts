@@ -1,19 +1,17 @@
 import { attempt } from '@/lib/device/attempt';
-import type { Download, Sharing } from '@/lib/services';
+import type { SharedFile, Sharing } from '@/lib/services';
 
 import { switches } from './switchboard';
 
-async function saveToDownloads({ url, headers, fileName }: Download) {
-  const response = await fetch(url, { headers });
-  if (!response.ok) throw new Error(`The download answered ${response.status}`);
-  const href = URL.createObjectURL(await response.blob());
-  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+async function saveToDownloads({ name, content }: SharedFile) {
+  const href = URL.createObjectURL(await new Response(content).blob());
+  Object.assign(document.createElement('a'), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }
 
 export const sharing: Sharing = {
-  shareDownload: (download) =>
+  share: (file) =>
     switches().sharing
       ? Promise.resolve({ status: 'failed' })
-      : attempt(() => saveToDownloads(download)),
+      : attempt(() => saveToDownloads(file)),
 };

@@ -23,12 +23,14 @@ export function authHeaders(): Record<string, string> {
   return credentials ? bearer(credentials.token) : {};
 }
 
-async function exchange(url: string, init: RequestInit | undefined) {
+type Read<Body> = (response: Response) => Body | Promise<Body>;
+
+async function exchange<Body>(url: string, init: RequestInit | undefined, read: Read<Body>) {
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), TURN_PATH.test(url) ? TURN_WAIT_MS : WAIT_MS);
   try {
     const response = await fetch(url, { ...init, signal: deadline.signal });
-    return { ok: response.ok, status: response.status, body: await response.text() };
+    return response.ok ? await read(response) : errorFromReply(await response.text());
   } catch {
     if (deadline.signal.aborted) throw new ApiError('timeout');
     throw new ApiError(isOnline() ? 'unreachable' : 'offline');
@@ -37,20 +39,39 @@ async function exchange(url: string, init: RequestInit | undefined) {
   }
 }
 
-/** A `fetch` that resolves only with a whole, successful reply, and else throws an `ApiError`. */
-export async function send(url: string, init?: RequestInit): Promise<Response> {
+async function request<Body>(url: string, init: RequestInit | undefined, read: Read<Body>) {
   if (!isOnline()) throw new ApiError('offline');
+
   // A request may bear a token that is not the signed-in person's, such as one being revoked.
   const bearsOwnToken =
     new Headers(init?.headers).get('Authorization') === authHeaders().Authorization;
   const sender = bearsOwnToken ? credentials : null;
-  const { ok, status, body } = await exchange(url, init);
+  const reply = await exchange(url, init, read);
 
   // A late reply must not reach the screens or the cache of whoever signed in next.
   if (sender && sender !== credentials) throw new ApiError('signed_out');
-  if (ok) return new Response(body || null, { status });
+  if (!(reply instanceof ApiError)) return reply;
 
-  const error = errorFromReply(body);
-  if (error.code === 'signed_out') sender?.onRejected();
-  throw error;
+  if (reply.code === 'signed_out') sender?.onRejected();
+  throw reply;
+}
+
+/** A `fetch` that resolves only with a whole, successful reply, and else throws an `ApiError`. */
+export function send(url: string, init?: RequestInit): Promise<Response> {
+  return request(url, init, async (response) => new Response(await response.text()));
+}
+
+/** A file that may be too large to hold. Only its start has a deadline, and a sign-out ends it. */
+export async function download(path: string): Promise<ReadableStream<Uint8Array>> {
+  const sender = credentials;
+  const body = await request(API_URL + path, { headers: authHeaders() }, (reply) => reply.body);
+  if (!body) throw new ApiError('unreachable');
+  return body.pipeThrough(
+    new TransformStream<Uint8Array, Uint8Array>({
+      transform(chunk, output) {
+        if (sender !== credentials) throw new ApiError('signed_out');
+        output.enqueue(chunk);
+      },
+    })
+  );
 }

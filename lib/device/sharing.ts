@@ -11,13 +11,11 @@ export function createSharing(): Sharing {
   void attempt(() => folder.delete());
 
   return {
-    shareDownload: ({ url, headers, fileName, mimeType }) =>
+    share: ({ name, mimeType, content }) =>
       attempt(async () => {
-        folder.create({ idempotent: true });
-        const file = await File.downloadFileAsync(url, new File(folder, fileName), {
-          headers,
-          idempotent: true,
-        });
+        const file = new File(folder, name);
+        file.create({ intermediates: true, overwrite: true });
+        await content.pipeTo(file.writableStream());
         await shareAsync(file.uri, { mimeType });
       }),
   };

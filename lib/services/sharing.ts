@@ -1,13 +1,12 @@
 import type { Outcome } from './outcome';
 
-export interface Download {
-  url: string;
-  headers: Record<string, string>;
-  fileName: string;
+export interface SharedFile {
+  name: string;
   mimeType: string;
+  content: ReadableStream<Uint8Array>;
 }
 
 export interface Sharing {
-  /** Downloads a file and opens the system's share sheet, to save or send it. */
-  shareDownload: (download: Download) => Promise<Outcome>;
+  /** Stores the whole file, then opens the system's share sheet, to save or send it. */
+  share: (file: SharedFile) => Promise<Outcome>;
 }

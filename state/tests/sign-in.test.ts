@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 
-import { api, unwrap } from '@/lib/api';
+import { api, download, unwrap } from '@/lib/api';
 import { watchRevocations } from '@/lib/api/revocations';
 import { queryClient } from '@/lib/query-client';
 import { fakeApi, refusal } from '@/tests/app/fake-api';
@@ -110,4 +110,30 @@ test('a restart brings back the sign-in and what it had loaded', async () => {
 
   expect(useSignIn.getState().person).toEqual({ role: 'parent' });
   expect(queryClient.getQueryData(['transcript'])).toBe('saved');
+});
+
+test('a parent’s download ends when they sign out, so no child is offered the file', async () => {
+  const body = new ReadableStream({ pull: (stream) => stream.enqueue(Uint8Array.of(1)) });
+  globalThis.fetch = async () => ({ ok: true, body });
+  const file = (await download('/family/export')).getReader();
+  expect(await file.read()).toMatchObject({ done: false });
+
+  await signOut(services);
+
+  await expect(file.read()).rejects.toMatchObject({ code: 'signed_out' });
+});
+
+test('chats saved under a sign-in that was lost are erased by the next one', async () => {
+  queryClient.setQueryData(['transcript'], 'the parent’s');
+  await settle();
+  const disk = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  await signOut(services);
+  await AsyncStorage.multiSet(disk);
+
+  await signIn(services, 'second-token', { role: 'child', id: 'mia', name: 'Mia' });
+  await settle();
+
+  const left = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(disk.join()).toContain('the parent’s');
+  expect(left.join()).not.toContain('the parent’s');
 });

@@ -19,7 +19,7 @@ export const refusal =
  */
 export function fakeApi(replies) {
   const requests = [];
-  globalThis.fetch = jest.fn(async (url, { method, headers, body: sent }) => {
+  globalThis.fetch = jest.fn(async (url, { method = 'GET', headers, body: sent }) => {
     const { pathname, searchParams } = new URL(url, 'http://localhost');
     const route = `${method} ${pathname}`;
     const body = typeof sent === 'string' ? JSON.parse(sent) : sent;

@@ -59,7 +59,7 @@ export function fakeServices() {
       restore: resolving({ status: 'restored', receipt }),
     },
     links: { openSettings: resolving({ status: 'done' }), openPage: resolving({ status: 'done' }) },
-    sharing: { shareDownload: resolving({ status: 'done' }) },
+    sharing: { share: resolving({ status: 'done' }) },
     haptics: { play: jest.fn() },
   });
 }

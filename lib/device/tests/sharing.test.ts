@@ -1,26 +1,31 @@
-import { expect, jest, test } from '@jest/globals';
+import { expect, test } from '@jest/globals';
 import { File } from 'expo-file-system';
 
 import { nativeShareSheet } from './native-modules';
 import { createSharing } from '../sharing';
 
-const download = {
-  url: 'http://127.0.0.1/family/export',
-  headers: { Authorization: 'Bearer parent' },
-  fileName: 'askling.zip',
+const zip = (...chunks) => ({
+  name: 'askling.zip',
   mimeType: 'application/zip',
-};
+  content: new ReadableStream({
+    pull(stream) {
+      const chunk = chunks.shift();
+      if (chunk instanceof Error) stream.error(chunk);
+      else if (chunk) stream.enqueue(Uint8Array.from(chunk));
+      else stream.close();
+    },
+  }),
+});
 
-const downloadFile = jest.spyOn(File, 'downloadFileAsync');
 const sharedFile = () => new File(String(nativeShareSheet.shareAsync.mock.lastCall?.[0]));
 
-test('downloads with the token and shares the file, as often as asked', async () => {
+test('shares the whole file, with nothing left of a longer one before it', async () => {
   const sharing = createSharing();
 
-  expect(await sharing.shareDownload(download)).toEqual({ status: 'done' });
-  expect(await sharing.shareDownload(download)).toEqual({ status: 'done' });
+  expect(await sharing.share(zip([9, 9, 9, 9, 9]))).toEqual({ status: 'done' });
+  expect(await sharing.share(zip([1, 2], [3]))).toEqual({ status: 'done' });
 
-  expect(downloadFile.mock.lastCall?.[2]).toEqual({ headers: download.headers, idempotent: true });
+  expect([...(await sharedFile().bytes())]).toEqual([1, 2, 3]);
   expect(nativeShareSheet.shareAsync).toHaveBeenLastCalledWith(
     expect.stringMatching(/\/askling\.zip$/),
     { mimeType: 'application/zip' }
@@ -28,16 +33,14 @@ test('downloads with the token and shares the file, as often as asked', async ()
 });
 
 test('the file stays for the receiving app, until the next start', async () => {
-  await createSharing().shareDownload(download);
+  await createSharing().share(zip([1]));
   expect(sharedFile().exists).toBe(true);
 
   createSharing();
   expect(sharedFile().exists).toBe(false);
 });
 
-test('a failed download shares nothing', async () => {
-  downloadFile.mockRejectedValueOnce(new Error('response has status 503'));
-
-  expect(await createSharing().shareDownload(download)).toEqual({ status: 'failed' });
+test('a download that breaks off shares nothing', async () => {
+  expect(await createSharing().share(zip([1], new Error('Reset')))).toEqual({ status: 'failed' });
   expect(nativeShareSheet.shareAsync).not.toHaveBeenCalled();
 });

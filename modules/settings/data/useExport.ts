@@ -1,23 +1,25 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { API_URL, authHeaders } from '@/lib/api';
+import { download } from '@/lib/api';
+import { useErrorMessage } from '@/lib/i18n/useErrorMessage';
 import { useServices } from '@/lib/services';
+import { useAction } from '@/lib/useAction';
 import { showToast } from '@/state/toast';
 
 export function useExport() {
   const { t } = useTranslation('settings');
+  const errorMessage = useErrorMessage();
   const { sharing } = useServices();
-  return useMutation({
-    mutationFn: () =>
-      sharing.shareDownload({
-        url: `${API_URL}/family/export`,
-        headers: authHeaders(),
-        fileName: 'askling-family.zip',
+  return useAction({
+    mutationFn: async () =>
+      sharing.share({
+        name: 'askling-family.zip',
         mimeType: 'application/zip',
+        content: await download('/family/export'),
       }),
     onSuccess: ({ status }) => {
       if (status === 'failed') showToast(t('export.failed'), 'error');
     },
+    onError: (error) => showToast(errorMessage(error), 'error'),
   });
 }

@@ -73,3 +73,13 @@ test('a parent with no address is asked where Support should reply', async () =>
     { body: { replyTo: 'sam@askling.test', text: 'Hello' } },
   ]);
 });
+
+test('a refused export says why', async () => {
+  const { services } = await openAsParent('/parent/settings', {
+    replies: { 'GET /family/export': refusal('rate_limited', { retryAfterSeconds: 600 }) },
+  });
+  await tap(/Export your data/);
+
+  expect(await screen.findByText(/Try again in 10 minutes/)).toBeOnTheScreen();
+  expect(services.sharing.share).not.toHaveBeenCalled();
+});

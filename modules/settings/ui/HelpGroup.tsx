@@ -36,7 +36,7 @@ export function HelpGroup() {
         label={t('export.label')}
         description={t(download.isPending ? 'export.preparing' : 'export.description')}
         disabled={download.isPending}
-        onPress={() => download.mutate()}
+        onPress={() => download.run()}
       />
     </SettingsGroup>
   );
