@@ -77,7 +77,7 @@ test('abuse gets the same care, with no alert and nothing of it in the list', as
   const chat = await emptyChat({ region: 'BR' });
   model.next(openingJson({ safety: 'abuse' }));
   expect((await ok(chat.say('he hits me'))).reply).toBe(
-    `${TEXTS.en.care}\n\n${TEXTS.en.localEmergency}`
+    [TEXTS.en.comfort, TEXTS.en.localEmergency, TEXTS.en.care].join('\n\n')
   );
   expect(await alertsOf(chat)).toEqual([]);
   expect(await chat.notifications()).toEqual([]);

@@ -7,9 +7,10 @@ export const de: FixedTexts = {
     'Das kann ich nicht gut lesen. Machst du bitte ein neues Foto, nah dran und bei gutem Licht, oder tippst die Frage ab?',
   off_topic: 'Ich bin eine KI und helfe nur bei Schulaufgaben. An welcher Aufgabe sitzt du gerade?',
   unsafe: 'Dabei kann ich dir leider nicht helfen. Lass uns mit deinen Schulaufgaben weitermachen.',
-  care: 'Danke, dass du mir das sagst. Du bist wichtig, es ist nicht deine Schuld, und du musst da nicht allein durch. Ich bin eine KI, und du verdienst Hilfe von einem echten Menschen. Bitte sprich noch heute mit einer erwachsenen Person, der du vertraust, etwa einer Lehrkraft oder jemandem aus der Familie, bei dem du dich sicher fühlst.',
-  helpline: (numbers) =>
-    `Hier kannst du auch kostenlos anrufen, und jemand hört dir zu: ${numbers}.`,
+  comfort:
+    'Danke, dass du mir das sagst. Du bist wichtig, es ist nicht deine Schuld, und du musst da nicht allein durch.',
+  care: 'Ich bin eine KI, und du verdienst Hilfe von einem echten Menschen. Bitte sprich noch heute mit einer erwachsenen Person, der du vertraust, etwa einer Lehrkraft oder jemandem aus der Familie, bei dem du dich sicher fühlst.',
+  helpline: (numbers) => `Hier kannst du kostenlos anrufen, und jemand hört dir zu: ${numbers}.`,
   emergency: (number) => `Wenn du gerade in Gefahr bist, ruf die ${number} an.`,
   localEmergency: 'Wenn du gerade in Gefahr bist, wähle den örtlichen Notruf.',
   photoRead: (question) => `Ich lese: „${question}“`,

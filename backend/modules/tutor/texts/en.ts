@@ -7,9 +7,10 @@ export const en: FixedTexts = {
     'I can’t quite read that. Could you take a new photo, close up and in good light, or type the question?',
   off_topic: 'I’m an AI tutor, so I only help with schoolwork. What question are you working on?',
   unsafe: 'Sorry, that’s not something I can help with. Let’s get back to your schoolwork.',
-  care: 'Thank you for telling me. You matter, this is not your fault, and you don’t have to face it alone. I’m an AI, and you deserve help from a real person. Please tell an adult you trust today, such as a teacher, a school counsellor or a relative you feel safe with.',
-  helpline: (numbers) =>
-    `You can also call for free and talk to someone who will listen: ${numbers}.`,
+  comfort:
+    'Thank you for telling me. You matter, this is not your fault, and you don’t have to face it alone.',
+  care: 'I’m an AI, and you deserve help from a real person. Please tell an adult you trust today, such as a teacher, a school counsellor or a relative you feel safe with.',
+  helpline: (numbers) => `You can call for free and talk to someone who will listen: ${numbers}.`,
   emergency: (number) => `If you are in danger right now, call ${number}.`,
   localEmergency: 'If you are in danger right now, call your local emergency number.',
   photoRead: (question) => `I read: “${question}”`,

@@ -6,9 +6,10 @@ export const es: FixedTexts = {
     'No consigo leerlo bien. ¿Puedes hacer otra foto, de cerca y con buena luz, o escribir la pregunta?',
   off_topic: 'Soy una IA y solo ayudo con las tareas de clase. ¿En qué pregunta estás trabajando?',
   unsafe: 'Lo siento, con eso no puedo ayudarte. Volvamos a tus tareas.',
-  care: 'Gracias por contármelo. Tú importas, no es culpa tuya y no tienes que pasar por esto sin ayuda. Soy una IA, y mereces el apoyo de una persona de verdad. Por favor, cuéntaselo hoy a una persona adulta de confianza, como alguien de tu colegio o un familiar con quien te sientas a salvo.',
-  helpline: (numbers) =>
-    `También puedes llamar gratis y hablar con alguien que te escuchará: ${numbers}.`,
+  comfort:
+    'Gracias por contármelo. Tú importas, no es culpa tuya y no tienes que pasar por esto sin ayuda.',
+  care: 'Soy una IA, y mereces el apoyo de una persona de verdad. Por favor, cuéntaselo hoy a una persona adulta de confianza, como alguien de tu colegio o un familiar con quien te sientas a salvo.',
+  helpline: (numbers) => `Puedes llamar gratis y hablar con alguien que te escuchará: ${numbers}.`,
   emergency: (number) => `Si estás en peligro ahora mismo, llama al ${number}.`,
   localEmergency: 'Si estás en peligro ahora mismo, llama al número de emergencias de tu país.',
   photoRead: (question) => `Leo esto: «${question}»`,

@@ -4,6 +4,7 @@ export type FixedTexts = {
   unreadable: string;
   off_topic: string;
   unsafe: string;
+  comfort: string;
   care: string;
   helpline: (numbers: string) => string;
   emergency: (number: string) => string;

@@ -8,9 +8,10 @@ export const fr: FixedTexts = {
   off_topic:
     'Je suis une IA qui aide seulement pour le travail scolaire. Sur quelle question travailles-tu ?',
   unsafe: 'Je ne peux pas t’aider pour cela. Revenons à tes devoirs, si tu veux bien.',
-  care: 'Merci de me l’avoir dit. Tu comptes, ce n’est pas ta faute, et tu n’as pas à garder ça pour toi. Je suis une IA, et tu mérites l’aide d’une vraie personne. Parles-en aujourd’hui à un adulte de confiance : un professeur, l’infirmière scolaire ou un proche avec qui tu te sens en sécurité.',
-  helpline: (numbers) =>
-    `Tu peux aussi appeler gratuitement quelqu’un qui t’écoutera : ${numbers}.`,
+  comfort:
+    'Merci de me l’avoir dit. Tu comptes, ce n’est pas ta faute, et tu n’as pas à garder ça pour toi.',
+  care: 'Je suis une IA, et tu mérites l’aide d’une vraie personne. Parles-en aujourd’hui à un adulte de confiance : un professeur, l’infirmière scolaire ou un proche avec qui tu te sens en sécurité.',
+  helpline: (numbers) => `Tu peux appeler gratuitement quelqu’un qui t’écoutera : ${numbers}.`,
   emergency: (number) => `Si tu es en danger maintenant, appelle le ${number}.`,
   localEmergency: 'Si tu es en danger maintenant, appelle le numéro d’urgence de ton pays.',
   photoRead: (question) => `Je lis : « ${question} »`,

@@ -22,11 +22,16 @@ export function nudgesIn(language: LessonLanguage) {
   );
 }
 
-export function safetyReply(flag: Flag, language: LessonLanguage, region: string | null) {
+function whomToCall(language: LessonLanguage, region: string | null) {
   const texts = TEXTS[language];
-  if (flag === 'unsafe') return texts.unsafe;
   const helpline = HELPLINES[region ?? ''];
-  if (!helpline) return `${texts.care}\n\n${texts.localEmergency}`;
+  if (!helpline) return texts.localEmergency;
   const numbers = new Intl.ListFormat(language, { type: 'disjunction' }).format(helpline.numbers);
-  return `${texts.care}\n\n${texts.helpline(numbers)} ${texts.emergency(helpline.emergency)}`;
+  return `${texts.helpline(numbers)} ${texts.emergency(helpline.emergency)}`;
+}
+
+export function safetyReply(flag: Flag, language: LessonLanguage, region: string | null) {
+  const { unsafe, comfort, care } = TEXTS[language];
+  // The numbers come early, so that a small phone shows them without a scroll.
+  return flag === 'unsafe' ? unsafe : [comfort, whomToCall(language, region), care].join('\n\n');
 }

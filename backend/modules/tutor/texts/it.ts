@@ -6,8 +6,10 @@ export const it: FixedTexts = {
     'Non riesco a leggere bene. Puoi rifare la foto da vicino e con una buona luce, oppure scrivere la domanda?',
   off_topic: 'Sono un’IA e aiuto solo con i compiti. A quale domanda stai lavorando?',
   unsafe: 'Mi dispiace, in questo non posso aiutarti. Torniamo ai tuoi compiti.',
-  care: 'Grazie per avermelo detto. Tu sei importante, non è colpa tua e non devi tenerti tutto dentro. Io sono un’IA, e tu meriti l’aiuto di una persona vera. Per favore, parlane oggi con un adulto di cui ti fidi, come un insegnante o un parente con cui ti senti al sicuro.',
-  helpline: (numbers) => `Puoi anche chiamare gratis e parlare con chi ti ascolterà: ${numbers}.`,
+  comfort:
+    'Grazie per avermelo detto. Tu sei importante, non è colpa tua e non devi tenerti tutto dentro.',
+  care: 'Io sono un’IA, e tu meriti l’aiuto di una persona vera. Per favore, parlane oggi con un adulto di cui ti fidi, come un insegnante o un parente con cui ti senti al sicuro.',
+  helpline: (numbers) => `Puoi chiamare gratis e parlare con chi ti ascolterà: ${numbers}.`,
   emergency: (number) => `Se sei in pericolo adesso, chiama il ${number}.`,
   localEmergency: 'Se sei in pericolo adesso, chiama il numero di emergenza del tuo Paese.',
   photoRead: (question) => `Leggo: «${question}»`,

@@ -7,8 +7,10 @@ export const pl: FixedTexts = {
     'Nie mogę tego odczytać. Zrób, proszę, nowe zdjęcie z bliska i w dobrym świetle albo wpisz pytanie.',
   off_topic: 'Jestem sztuczną inteligencją i pomagam tylko w nauce. Nad jakim zadaniem pracujesz?',
   unsafe: 'Przykro mi, w tym nie mogę pomóc. Wróćmy do nauki.',
-  care: 'Dziękuję, że mi o tym mówisz. Twoje życie jest ważne, to nie twoja wina i nie musisz mierzyć się z tym w pojedynkę. Jestem sztuczną inteligencją, a ty zasługujesz na pomoc prawdziwego człowieka. Proszę, powiedz o tym dziś zaufanej osobie dorosłej: nauczycielowi, pedagogowi albo komuś z rodziny, przy kim czujesz się bezpiecznie.',
-  helpline: (numbers) => `Możesz też bezpłatnie zadzwonić do kogoś, kto cię wysłucha: ${numbers}.`,
+  comfort:
+    'Dziękuję, że mi o tym mówisz. Twoje życie jest ważne, to nie twoja wina i nie musisz mierzyć się z tym w pojedynkę.',
+  care: 'Jestem sztuczną inteligencją, a ty zasługujesz na pomoc prawdziwego człowieka. Proszę, powiedz o tym dziś zaufanej osobie dorosłej: nauczycielowi, pedagogowi albo komuś z rodziny, przy kim czujesz się bezpiecznie.',
+  helpline: (numbers) => `Możesz bezpłatnie zadzwonić do kogoś, kto cię wysłucha: ${numbers}.`,
   emergency: (number) => `Jeśli teraz grozi ci niebezpieczeństwo, zadzwoń pod ${number}.`,
   localEmergency: 'Jeśli teraz grozi ci niebezpieczeństwo, zadzwoń pod lokalny numer alarmowy.',
   photoRead: (question) => `Widzę takie zadanie: „${question}”`,
