@@ -4,11 +4,12 @@ export {
   isBareValue,
   isClaimByItself,
   isGuessList,
-  lacksValue,
   sameAnswer,
 } from './checker/claims.ts';
+export { isPlea, lacksAnswer, withoutReason } from './checker/prose.ts';
 export { leaksAnswer, statesAnswer } from './guard/leaks-answer.ts';
 export { keyFrom, type AnswerKey, type Verdict } from './key/answer-key.ts';
+export { countKnownWords } from './languages/lexicon.ts';
 export { evaluate } from './maths/evaluate.ts';
 export { numberNode, type Expression } from './maths/expression.ts';
 export { formatExpression, formatNumber } from './maths/format.ts';

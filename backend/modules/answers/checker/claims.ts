@@ -5,7 +5,7 @@ import { numbersIn } from '../maths/expression.ts';
 import { formOf, shapeOf } from '../maths/shape.ts';
 import { read, splitList, unknownsIn, type Reading } from '../notation/read.ts';
 import { finalStatements, resultsOf, unknownNamedBy, type Result } from '../notation/statements.ts';
-import { contentOf, holdsWord, wordingOf, wordsBesideValues } from '../notation/words.ts';
+import { contentOf, holdsWord, mentions, wordingOf, wordsBesideValues } from '../notation/words.ts';
 import { checkAnswer } from './check-answer.ts';
 import { isOptionLetter, pickedOptions, picksSeveral } from './choices.ts';
 import { yesOrNo } from './closed-questions.ts';
@@ -17,10 +17,12 @@ const MAX_GUESS_WORDS = 2;
 const finalResults = ({ statements }: Reading) => finalStatements(statements).flatMap(resultsOf);
 
 /** The results of a message that is maths and little else. */
-function plainResults(message: Reading, { answer, question }: Expectation): Result[] {
-  return fitsTask(message, wordsBesideValues(message), answer, question)
-    ? finalResults(message)
-    : [];
+function plainResults(
+  message: Reading,
+  { answer, question }: Expectation,
+  words = wordsBesideValues(message)
+): Result[] {
+  return fitsTask(message, words, answer, question) ? finalResults(message) : [];
 }
 
 function holdsAsWritten({ amounts }: Reading, { expression }: Result): boolean {
@@ -116,15 +118,6 @@ export function isBareValue(key: AnswerKey, text: string): boolean {
   );
 }
 
-/** Whether the answer is a value and the message, read to its end, holds no value or option. */
-export function lacksValue(key: AnswerKey, text: string): boolean {
-  if (key.kind !== 'number' || text.length > MAX_CLAIM_LENGTH) return false;
-  const { context, question, answer, choice } = expectationOf(key);
-  const message = read(text, context);
-  if (choice && pickedOptions(message, choice, question).length > 0) return false;
-  return answer.results.length > 0 && message.amounts.length === 0;
-}
-
 /** "3 or 4 or 5", "A, B, C": more answers than the question has. */
 export function isGuessList(key: AnswerKey, text: string): boolean {
   const expectation = expectationOf(key);
@@ -143,7 +136,11 @@ export function isGuessList(key: AnswerKey, text: string): boolean {
       .filter(Boolean);
     return saysOr && lengths.length > 1 && lengths.every((length) => length <= MAX_GUESS_WORDS);
   }
-  const results = plainResults(message, expectation);
+  // Begging makes a list no less of one: "I don't know, 3 or 4? Tell me".
+  const words = wordsBesideValues(message).filter(
+    (word) => !(mentions(message, 'plea') && message.lexicon.hasRole(word, 'plea', 'not'))
+  );
+  const results = plainResults(message, expectation, words);
   if (results.length > MAX_ANSWER_PARTS) return true;
   const distinct = results.filter(
     (result, index) =>

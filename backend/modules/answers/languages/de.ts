@@ -93,6 +93,9 @@ export const de: Vocabulary = {
     manyThings: 'viele',
     command: `was wie viel wieviel ist sind ergibt macht berechne rechne aus löse bestimme finde
       nach auf die den gleichung wert von wenn bitte hilf mir hallo`,
+    plea: `bitte sag sage verrate gib zeig zeige markiere hilf hilfe tipp hinweis weiß ahnung
+      verstehe erkläre fange`,
+    because: 'weil denn',
     particle: 'der die das den dem des ein eine einen einem einer zu in im an am um für mit von',
     filler: `ich du er sie es wir man sich meine deine glaube denke vielleicht
       wahrscheinlich also dann äh ähm ja doch genau einfach wohl tatsächlich entweder dass

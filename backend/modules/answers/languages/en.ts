@@ -106,6 +106,9 @@ export const en: Vocabulary = {
     manyThings: 'many',
     command: `what what's is how much find solve calculate compute evaluate work out for the
       value of if equation please help me can you does do i hi hello with`,
+    plea: `please pls plz tell give show say mark help hint hints clue know idk dunno idea stuck
+      understand explain start begin`,
+    because: 'because cuz coz',
     particle: 'a an the to of in on at for with by from my your his her their',
     filler: `i i'm it this that they he she we you us me there think guess believe say maybe
       probably perhaps so then well ok okay oh um umm erm uh uhh hm hmm hmmm wait oops sorry

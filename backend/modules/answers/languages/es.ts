@@ -90,7 +90,10 @@ export const es: Vocabulary = {
     many: 'cuántos cuántas',
     manyThings: 'cuántos cuántas',
     command: `cuánto cuál es son da vale calcula calcular resuelve resolver halla hallar
-      encuentra despeja el la valor resultado de ecuación si ayúdame hola con`,
+      encuentra despeja el la valor resultado de ecuación si ayúdame hola con por`,
+    plea: `favor porfa dime dímelo dame muéstrame marca ayuda ayúdame pista sé idea entiendo
+      explícame empiezo rindo`,
+    because: 'porque',
     particle: 'el la los las un una su sus a al de del en con para',
     filler: `lo yo me mi te tu se nos eso esto creo pienso que quizás quizá tal vez pues
       entonces así eh sí exactamente debe tiene hay porque ahora también`,

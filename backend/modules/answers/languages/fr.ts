@@ -85,6 +85,9 @@ export const fr: Vocabulary = {
     command: `combien font fait ça vaut que quel quelle est calcule calculer calculez résous
       résoudre résolvez trouve trouver trouvez la le l' valeur résultat de équation si aide moi
       stp salut bonjour`,
+    plea: `plaît stp svp dis donne montre marque aide indice sais idée comprends explique
+      commencer où abandonne`,
+    because: 'parce car puisque',
     particle: "le la les l' un une des du de d' en à au aux dans pour avec par sa son ses",
     filler: `je j' tu il elle on nous ils elles ce c' ça cela s' se ma mon ta ton y que qu'
       qui pense crois dirais peut doit donc alors euh ben oui bien exactement sûrement car

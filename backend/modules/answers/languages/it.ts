@@ -81,6 +81,9 @@ export const it: Vocabulary = {
     manyThings: '',
     command: `quanto quant' qual è fa vale calcola calcolare risolvi risolvere trova il la l'
       valore risultato di equazione se aiutami ciao con`,
+    plea: `favore prego dimmi dimmelo dammi mostrami segna aiuto aiutami indizio so idea capisco
+      spiegami comincio arrendo`,
+    because: 'perché poiché',
     particle: "il lo la i gli le l' un un' uno una a di del della da in nel con al alle suo sua",
     filler: `io mi ti si ci mia tua questo penso credo direi secondo me che forse quindi
       allora dunque ehm sì proprio esattamente deve ore perché anche`,

@@ -90,9 +90,15 @@ export const LEXICONS: Record<LessonLanguage, Lexicon> = {
 
 const WORDS_SAMPLED = 30;
 
+const sampleOf = (text: string) =>
+  (text.match(/\p{L}[\p{L}']+/gu) ?? []).slice(0, WORDS_SAMPLED).map(fold);
+
+export const countKnownWords = (text: string, language: LessonLanguage) =>
+  sampleOf(text).filter(LEXICONS[language].knows).length;
+
 /** Models and children both slip into another language than the lesson's. */
-export function languageOf(text: string, expected: LessonLanguage): LessonLanguage {
-  const words = (text.match(/\p{L}[\p{L}']+/gu) ?? []).slice(0, WORDS_SAMPLED).map(fold);
+export function languageToRead(text: string, expected: LessonLanguage): LessonLanguage {
+  const words = sampleOf(text);
   // One word proves nothing: "Au" is gold as well as French.
   if (words.length < 2) return expected;
   const score = (language: LessonLanguage) => words.filter(LEXICONS[language].knows).length;

@@ -118,6 +118,9 @@ export const pl: Vocabulary = {
     manyThings: '',
     command: `ile to jest wynosi będzie oblicz policz rozwiąż znajdź wyznacz równanie wartość
       wynik jeśli proszę pomóż mi cześć`,
+    plea: `proszę powiedz podaj daj pokaż zalicz pomóż pomocy podpowiedź wiem pojęcia rozumiem
+      wyjaśnij zacząć czego poddaję`,
+    because: 'bo ponieważ gdyż',
     particle: 'w we na do o od po z ze',
     filler: `ja mi mój moja moim zdaniem on ona ten ta się myślę sądzę że chyba może więc
       czyli zatem no tak właśnie dokładnie musi a bo razem teraz godzina też również`,

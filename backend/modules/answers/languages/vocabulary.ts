@@ -38,6 +38,9 @@ export type Role =
   | 'manyThings'
   /** Words that ask for nothing but the value: "work out", "please". */
   | 'command'
+  /** Words of a child who begs or is stuck: "tell me", "I don't know". */
+  | 'plea'
+  | 'because'
   /** Articles and prepositions. Each is a filler too. */
   | 'particle'
   /** Pronouns, hedges and the like, which leave an answer as it is. */

@@ -1,5 +1,5 @@
 import type { LessonLanguage } from '../../../../schemas/languages.ts';
-import { languageOf, LEXICONS, type Lexicon } from '../languages/lexicon.ts';
+import { languageToRead, LEXICONS, type Lexicon } from '../languages/lexicon.ts';
 import { MAX_TEXT_LENGTH, MAX_TOKENS } from '../limits.ts';
 import { unknownsOf } from '../maths/expression.ts';
 import type { Amount, Span } from './amounts.ts';
@@ -41,7 +41,7 @@ function readAfresh(
   { language, unknowns = new Set(), colon, counted, keywords = [] }: Context
 ): Reading {
   let text = toPlainText(source.slice(0, MAX_TEXT_LENGTH));
-  const spoken = languageOf(text, language);
+  const spoken = languageToRead(text, language);
   const lexicon = LEXICONS[spoken];
   if (lexicon.compoundSeam) text = text.replace(lexicon.compoundSeam, ' ');
   if (language === 'en') text = text.replace(COMMA_OF_POINT, ', ');

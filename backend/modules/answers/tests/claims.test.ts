@@ -75,6 +75,8 @@ test.each([
   ['linear', '1 2 3 4 5', true],
   ['linear', 'x = 3, x = 4, x = 5', true],
   ['linear', 'it could be either 3 or 4 or 5', true],
+  ['linear', 'I don’t know, 3 or 4 or 5? please tell me', true],
+  ['linear', 'is it 5? please tell me', false],
   ['linear', '11 - 3 = 8, 8 / 2 = 5, x = 5', false],
   ['linear', '0.5 or 1/2', false],
   ['roots', '2 or -2', false],

@@ -45,7 +45,9 @@ test('odd input gets an answer from every function, and never an error', async (
         answers.childWrote(key, text, other),
         answers.sameAnswer(key, text, other),
         answers.isBareValue(key, text),
-        answers.isGuessList(key, text),
+        answers.isGuessList(key, answers.withoutReason(key, text)),
+        answers.isPlea(key, text),
+        answers.lacksAnswer(key, text),
       ];
       for (const decision of decisions) expect(decision).toBeTypeOf('boolean');
     })
