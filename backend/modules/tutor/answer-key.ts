@@ -1,4 +1,5 @@
 import { checkAnswer, leaksAnswer, solveExactly } from '../answers/index.ts';
+import { withoutAppendedAnswer } from './appended-answer.ts';
 import { languageOf } from './language.ts';
 import { unflagged, type ChildMessage, type Lesson, type LessonKey } from './lesson.ts';
 import type { OpeningJson } from './model-json.ts';
@@ -35,22 +36,11 @@ function computedKey(key: LessonKey): LessonKey | null {
   };
 }
 
-/** "How many buses? The answer is 4." A photo has no typed wording to fall back on. */
-function withoutAppendedAnswer(key: LessonKey): LessonKey {
-  const end = key.question.lastIndexOf('?') + 1;
-  const isAppended =
-    end > 0 &&
-    key.kind === 'number' &&
-    key.choices.length === 0 &&
-    leaksAnswer(key, key.question.slice(end));
-  return isAppended ? { ...key, question: key.question.slice(0, end) } : key;
-}
-
 /** A model can miscopy a sum, invent options for it, or restate a problem without its numbers. */
 function keyAsTyped(restated: LessonKey, typed: string): LessonKey | null {
   const asTyped = { ...restated, question: typed };
-  const numbers = typed.match(/\d+/g) ?? [];
-  const lostItsNumbers = numbers.length > 1 && !/\p{N}/u.test(restated.question);
+  const lostItsNumbers =
+    (typed.match(/\d+/g) ?? []).length > 1 && !/\p{N}/u.test(restated.question);
   return computedKey({ ...asTyped, choices: [] }) ?? (lostItsNumbers ? asTyped : null);
 }
 

@@ -11,7 +11,7 @@ afterEach(model.reset);
 
 const words = oddText.map((text) => `a ${text}`.slice(0, 1000));
 const list = fc.array(words, { maxLength: 3 });
-const judged = fc.constantFrom('incorrect', 'not_attempt');
+const judged = fc.constantFrom('correct', 'incorrect', 'not_attempt');
 const opening = fc.record({
   question: words,
   steps: list,
@@ -49,13 +49,14 @@ test('a whole session of odd words, from the child and from the model, is stored
         await session.reveal(),
       ]) {
         if (reply.code !== 'tutor_unavailable') expectOrderly(reply);
+        if (!reply.code) expect(reply.body.reply).toMatch(/\S/);
       }
       outcomes.add((await session.read()).session.outcome);
     }
   );
-  await fc.assert(property, runs(30));
+  await fc.assert(property, runs(50));
 
-  expect(outcomes).toContain('revealed');
+  expect([...outcomes]).toEqual(expect.arrayContaining(['revealed', 'solved_alone']));
   // Hosted models refuse a request that holds half of a character.
   expect(JSON.stringify(model.calls)).not.toMatch(/[^\\]\\ud[89a-f]/);
   await expectNoAftermath(backend, parent);

@@ -3,10 +3,10 @@ import { afterAll, afterEach, expect, vi } from 'vitest';
 import { connect } from '../../../backend/db/connection.ts';
 import { createClient, ok } from './client.ts';
 import { createFamily, startSession } from './factories.ts';
-import { openingJson, turnJson } from './model-server.ts';
+import { EQUATION, openingJson, turnJson } from './model-server.ts';
 import { createDeployment } from './production.ts';
 
-export const EQUATION = '2x+3=11, find x';
+export { EQUATION };
 
 /** A model that knows one equation. */
 export function teacher({ isOpening, isReveal, text }) {

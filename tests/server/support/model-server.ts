@@ -2,7 +2,9 @@ import { serveModel } from '../../../dev/backend/model-endpoint.ts';
 
 export { completion } from '../../../dev/backend/model-endpoint.ts';
 
-/** A model's JSON for "2x+3=11, find x". */
+export const EQUATION = '2x+3=11, find x';
+
+/** A model's JSON for that equation. */
 export const openingJson = (fields = {}) => ({
   safety: 'ok',
   status: 'ready',

@@ -1,15 +1,16 @@
 import { describe, expect, test } from 'vitest';
 import { TEXTS } from '../texts/index.ts';
-import { BUSES, EQUATION, ok, openingJson, photoOf, scriptedBackend } from './support.ts';
+import { BUSES, CAPITAL, EQUATION, ok, openingJson, photoOf, scriptedBackend } from './support.ts';
 
 const { model, emptyChat, openChat } = await scriptedBackend();
 
 describe('the answer key', () => {
   test('an opening that holds the answer is no attempt, and costs one call and one free session', async () => {
     const chat = await emptyChat();
-    model.next(openingJson({ judged: 'correct', suggestedHintLevel: 2 }));
+    model.next(openingJson({ judged: 'correct', suggestedHintLevel: 2, reply: 'Yes, it is!' }));
     expect(await ok(chat.say('2x+3=11, is it x = 4?'))).toMatchObject({
       judged: 'not_attempt',
+      reply: `${TEXTS.en.showYourWay} ${TEXTS.en.nudges[0]}`,
       session: { status: 'active', attemptCount: 0, hintLevel: 0 },
     });
     expect(model.calls).toHaveLength(1);
@@ -59,6 +60,27 @@ describe('the answer key', () => {
     await ok(chat.say(BUSES.question));
     expect((await chat.read()).session.question).toBe(BUSES.question);
   });
+
+  test.each([
+    ['Solve 2x + 3 = 11 (x = 4)', {}, 'Solve 2x + 3 = 11'],
+    ['2x + 3 = 11\nAnswer: x = 4', {}, '2x + 3 = 11'],
+    ['7 × 8 = 56', { answer: '56' }, '7 × 8'],
+    [`${CAPITAL.question} Canberra`, CAPITAL, CAPITAL.question],
+    [`${BUSES.question} 130 ÷ 40 = 3.25, so round up to 4.`, BUSES, BUSES.question],
+    ['Share 8 pens between 2 boxes (4)', BUSES, 'Share 8 pens between 2 boxes'],
+    ['What is this in metres? 3 km', { ...BUSES, answer: '3000 m' }],
+    ['Solve 2x − 4 = 4', {}],
+    ['Tom has 8 pens. He loses 4. How many are left?', BUSES],
+    ['How many are left? Tom has 8 pens and loses 4.', BUSES],
+  ])(
+    'the photo read as “%s” keeps its question and no answer',
+    async (question, key, title = question) => {
+      const chat = await emptyChat();
+      model.next(openingJson({ ...key, question }));
+      await ok(chat.say('', await photoOf(chat.child)));
+      expect((await chat.read()).session.question).toBe(title);
+    }
+  );
 
   test('an essay’s small goal is the model’s to judge', async () => {
     const chat = await openChat({

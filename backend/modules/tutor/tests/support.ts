@@ -1,22 +1,20 @@
-import sharp from 'sharp';
 import { afterAll, afterEach } from 'vitest';
 import {
   backendForFile,
   createFamily,
   ok,
   startSession,
-  uploadPhoto,
 } from '../../../../tests/server/support/index.ts';
 import {
+  EQUATION,
   openingJson,
   startModelServer,
   turnJson,
 } from '../../../../tests/server/support/model-server.ts';
+import { addPhoto } from '../../../../tests/server/support/photos.ts';
 
 export * from '../../../../tests/server/support/index.ts';
 export * from '../../../../tests/server/support/model-server.ts';
-
-export const EQUATION = '2x+3=11, find x';
 
 /** A question that the server can't solve by itself. */
 export const BUSES = {
@@ -26,6 +24,17 @@ export const BUSES = {
   answer: '4',
   answerForms: [],
   hints: ['Everyone needs a seat.', 'Divide the pupils by the seats.', '50 at 30 a bus need 2.'],
+};
+
+export const CAPITAL = {
+  question: 'What is the capital of Australia?',
+  steps: ['Its parliament sits in Canberra.'],
+  calculation: null,
+  kind: 'words',
+  answer: 'Canberra',
+  answerForms: [],
+  hints: ['It is not the largest city.', 'Find where parliament sits.', 'Canada has Ottawa.'],
+  reply: 'Which cities do you know?',
 };
 
 /** The backend, with its real model client, against a scripted endpoint. */
@@ -68,8 +77,4 @@ export async function scriptedBackend(environment = {}) {
   return { model, backend, emptyChat, openChat };
 }
 
-export async function photoOf(child) {
-  const create = { width: 40, height: 30, channels: 3, background: 'white' };
-  const { imageKey } = await ok(uploadPhoto(child, await sharp({ create }).jpeg().toBuffer()));
-  return { imageKey, inputMode: 'photo' };
-}
+export const photoOf = async (child) => ({ imageKey: await addPhoto(child), inputMode: 'photo' });

@@ -14,9 +14,11 @@ export const de: FixedTexts = {
   emergency: (number) => `Wenn du gerade in Gefahr bist, ruf die ${number} an.`,
   localEmergency: 'Wenn du gerade in Gefahr bist, wähle den örtlichen Notruf.',
   photoRead: (question) => `Ich lese: „${question}“`,
+  showYourWay: 'Wenn du schon eine Antwort hast, zeig mir, wie du darauf gekommen bist.',
   answerLabel: 'Antwort:',
   verdicts: {
     right: 'Ja, das stimmt! Du hast es herausgefunden. Gut gemacht!',
+    rightStep: 'Dieser Schritt stimmt!',
     wrong: 'Noch nicht ganz, aber bleib dran.',
     noAnswer: 'Ich sehe deine Antwort noch nicht.',
     repeated: 'Diese Antwort hast du schon versucht. Schauen wir anders darauf.',

@@ -14,9 +14,11 @@ export const en: FixedTexts = {
   emergency: (number) => `If you are in danger right now, call ${number}.`,
   localEmergency: 'If you are in danger right now, call your local emergency number.',
   photoRead: (question) => `I read: “${question}”`,
+  showYourWay: 'If you already have an answer, show me how you got there.',
   answerLabel: 'Answer:',
   verdicts: {
     right: 'Yes, that’s right! You worked it out. Well done!',
+    rightStep: 'That step is right!',
     wrong: 'Not quite yet, but keep going.',
     noAnswer: 'I don’t see your answer yet.',
     repeated: 'You’ve tried that answer already, so let’s look at it another way.',

@@ -13,9 +13,11 @@ export const es: FixedTexts = {
   emergency: (number) => `Si estás en peligro ahora mismo, llama al ${number}.`,
   localEmergency: 'Si estás en peligro ahora mismo, llama al número de emergencias de tu país.',
   photoRead: (question) => `Leo esto: «${question}»`,
+  showYourWay: 'Si ya tienes una respuesta, enséñame cómo has llegado a ella.',
   answerLabel: 'Respuesta:',
   verdicts: {
     right: '¡Sí, eso es! Lo has conseguido. ¡Muy bien!',
+    rightStep: '¡Ese paso está bien!',
     wrong: 'Todavía no, pero sigue intentándolo.',
     noAnswer: 'Todavía no veo tu respuesta.',
     repeated: 'Ya has probado esa respuesta, así que mirémoslo de otra forma.',

@@ -10,8 +10,9 @@ export type FixedTexts = {
   emergency: (number: string) => string;
   localEmergency: string;
   photoRead: (question: string) => string;
+  showYourWay: string;
   answerLabel: string;
-  verdicts: { right: string; wrong: string; repeated: string; guessing: string; noAnswer: string };
+  verdicts: Record<'right' | 'rightStep' | 'wrong' | 'repeated' | 'guessing' | 'noAnswer', string>;
   /** Questions that help with any task. They hold no number, since it could be the answer. */
   nudges: [string, ...string[]];
   /** Said before and after a nudge that has been used, so that no reply comes twice. */

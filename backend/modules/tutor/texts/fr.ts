@@ -15,9 +15,11 @@ export const fr: FixedTexts = {
   emergency: (number) => `Si tu es en danger maintenant, appelle le ${number}.`,
   localEmergency: 'Si tu es en danger maintenant, appelle le numéro d’urgence de ton pays.',
   photoRead: (question) => `Je lis : « ${question} »`,
+  showYourWay: 'Si tu as déjà une réponse, montre-moi comment tu l’as trouvée.',
   answerLabel: 'Réponse :',
   verdicts: {
     right: 'Oui, c’est ça ! Tu as trouvé. Bravo !',
+    rightStep: 'Cette étape est juste !',
     wrong: 'Pas tout à fait, mais continue.',
     noAnswer: 'Je ne vois pas encore ta réponse.',
     repeated: 'Tu as déjà essayé cette réponse, alors regardons autrement.',

@@ -13,9 +13,11 @@ export const it: FixedTexts = {
   emergency: (number) => `Se sei in pericolo adesso, chiama il ${number}.`,
   localEmergency: 'Se sei in pericolo adesso, chiama il numero di emergenza del tuo Paese.',
   photoRead: (question) => `Leggo: «${question}»`,
+  showYourWay: 'Se hai già una risposta, mostrami come l’hai trovata.',
   answerLabel: 'Risposta:',
   verdicts: {
     right: 'Sì, è giusto! Ce l’hai fatta. Ottimo lavoro!',
+    rightStep: 'Questo passaggio è giusto!',
     wrong: 'Non ancora, ma non mollare.',
     noAnswer: 'Non vedo ancora la tua risposta.',
     repeated: 'Hai già provato questa risposta, quindi cambiamo punto di vista.',

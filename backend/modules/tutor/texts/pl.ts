@@ -14,9 +14,11 @@ export const pl: FixedTexts = {
   emergency: (number) => `Jeśli teraz grozi ci niebezpieczeństwo, zadzwoń pod ${number}.`,
   localEmergency: 'Jeśli teraz grozi ci niebezpieczeństwo, zadzwoń pod lokalny numer alarmowy.',
   photoRead: (question) => `Widzę takie zadanie: „${question}”`,
+  showYourWay: 'Jeśli masz już odpowiedź, pokaż mi, skąd się wzięła.',
   answerLabel: 'Odpowiedź:',
   verdicts: {
     right: 'Tak, zgadza się! Udało ci się. Świetna robota!',
+    rightStep: 'Ten krok jest dobry!',
     wrong: 'Jeszcze nie, ale próbuj dalej.',
     noAnswer: 'Nie widzę jeszcze twojej odpowiedzi.',
     repeated: 'Ta odpowiedź już była, więc spójrzmy na to inaczej.',

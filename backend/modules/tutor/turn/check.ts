@@ -4,24 +4,32 @@ import {
   childWrote,
   isClaimByItself,
   isGuessList,
+  isPlea,
+  withoutReason,
   type Verdict,
 } from '../../answers/index.ts';
 import { tutorReplies, type ChildMessage, type KeyedLesson, type LessonKey } from '../lesson.ts';
 
 /** The final answer that a message offers, if any, and how it compares with the key. */
-export type Checked = { claim: string | null; verdict: Verdict; isGuessing: boolean };
+export type Checked = {
+  claim: string | null;
+  verdict: Verdict;
+  /** Why the message is no attempt, whatever the model makes of it. */
+  noAttempt?: 'guessing' | 'noAnswer';
+};
 
-const NO_CLAIM: Checked = { claim: null, verdict: 'unknown', isGuessing: false };
+const NO_CLAIM: Checked = { claim: null, verdict: 'unknown' };
 
 const checkClaim = (key: LessonKey, claim: string): Checked => ({
-  ...NO_CLAIM,
   claim,
   verdict: checkAnswer(key, claim),
 });
 
 /** What can be told before the model is asked. */
-export function check({ key, history }: KeyedLesson, { text }: ChildMessage): Checked {
-  if (isGuessList(key, text)) return { ...NO_CLAIM, isGuessing: true };
+export function check({ key, history }: KeyedLesson, message: ChildMessage): Checked {
+  if (!message.imageKey && isPlea(key, message.text)) return { ...NO_CLAIM, noAttempt: 'noAnswer' };
+  const text = withoutReason(key, message.text);
+  if (isGuessList(key, text)) return { ...NO_CLAIM, noAttempt: 'guessing' };
   const lastReply = tutorReplies(history).at(-1) ?? '';
   return isClaimByItself(key, text, lastReply) ? checkClaim(key, text) : NO_CLAIM;
 }
@@ -30,5 +38,5 @@ export function check({ key, history }: KeyedLesson, { text }: ChildMessage): Ch
 export function checkModelClaim(key: LessonKey, message: ChildMessage, claim: string | null) {
   if (claim === null || isBlank(claim)) return NO_CLAIM;
   const isTheChilds = message.imageKey !== null || childWrote(key, claim, message.text);
-  return isTheChilds ? checkClaim(key, claim) : NO_CLAIM;
+  return isTheChilds ? checkClaim(key, withoutReason(key, claim)) : NO_CLAIM;
 }

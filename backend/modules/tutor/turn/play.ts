@@ -57,13 +57,17 @@ async function playOpening(ask: Ask, lesson: Lesson, sent: ChildMessage): Promis
   const { opened, draft } = await verifyKey(ask, lesson, message, model);
   const keyed = { ...lesson, key: opened.key };
   const { language } = opened.key;
-  const { photoRead } = TEXTS[language];
-  const leadIn =
-    message.imageKey && opened.title === opened.key.question ? photoRead(opened.title) : undefined;
+  const { photoRead, showYourWay } = TEXTS[language];
+  // A reply that passes judgement on the opening would confirm an answer that came with it.
+  const isJudged = model.judged !== 'not_attempt';
+  const isReadOut = message.imageKey && opened.title === opened.key.question;
+  const leadIn = [isReadOut && photoRead(opened.title), isJudged && showYourWay]
+    .filter(Boolean)
+    .join(' ');
   const moment = { lesson: keyed, message, language, hintLevel: 0, leadIn };
-  const reply = await guard(moment, draft, (leaked) =>
-    ifAnswered(ask(guidePrompt(keyed, message, 'unknown', rewriteNote(leaked))))
-  );
+  const rewrite = (leaked: string) =>
+    ifAnswered(ask(guidePrompt(keyed, message, 'unknown', rewriteNote(leaked))));
+  const reply = isJudged ? safeReply(moment) : await guard(moment, draft, rewrite);
   return { ...plainTurn(lesson, reply, language), hintLevel: 0, opened };
 }
 

@@ -1,10 +1,28 @@
 import { ATTEMPT_LIMIT } from '../../../../schemas/limits.ts';
 import type { Judged } from '../../../../schemas/sessions.ts';
-import { checkAnswer, isBareValue, lacksValue, readTask, sameAnswer } from '../../answers/index.ts';
+import {
+  checkAnswer,
+  isBareValue,
+  keyFrom,
+  lacksAnswer,
+  leaksAnswer,
+  readTask,
+  sameAnswer,
+  solveExactly,
+  statesAnswer,
+} from '../../answers/index.ts';
 import { keyFromModel } from '../answer-key.ts';
-import { wrongClaims, type ChildMessage, type KeyedLesson, type LessonKey } from '../lesson.ts';
+import {
+  tutorReplies,
+  wrongClaims,
+  type ChildMessage,
+  type KeyedLesson,
+  type LessonKey,
+} from '../lesson.ts';
 import type { TurnJson } from '../model-json.ts';
 import { blindPrompt } from '../prompts/index.ts';
+import { toSchoolbook } from '../schoolbook/index.ts';
+import type { FixedTexts } from '../texts/fixed-texts.ts';
 import { sameWording } from '../wording.ts';
 import type { Ask } from './ask.ts';
 import { checkModelClaim, type Checked } from './check.ts';
@@ -13,10 +31,12 @@ type Settled = {
   judged: Judged;
   claim: string | null;
   /** Why the model's reply, written for another verdict, must not be shown. */
-  overruled?: 'right' | 'wrong' | 'repeated' | 'guessing' | 'noAnswer';
+  overruled?: keyof FixedTexts['verdicts'];
 };
 
 type Evidence = { message: ChildMessage; checked: Checked; model: TurnJson };
+
+const MAX_SYNONYM_WORDS = 4;
 
 /** The model calls right what its own key calls wrong. A fresh solution decides between them. */
 async function isWrongOnSecondLook(ask: Ask, lesson: KeyedLesson, claim: string) {
@@ -29,7 +49,29 @@ async function isWrongOnSecondLook(ask: Ask, lesson: KeyedLesson, claim: string)
 function isOnlyAStep(key: LessonKey, text: string, claim: string | null) {
   if (checkAnswer(key, text) === 'right') return false;
   const isWorking = key.computed && readTask(text, key.language) !== null;
-  return isWorking || (claim === null && isBareValue(key, text));
+  return isWorking || (claim === null && (isBareValue(key, text) || lacksAnswer(key, text)));
+}
+
+/** The tutor ended on a plain sum, and this is its result. */
+function answersTutorsSum({ key, history }: KeyedLesson, text: string) {
+  const { language } = key;
+  const question =
+    tutorReplies(history)
+      .at(-1)
+      ?.split(/(?<=[.!?]|\p{L}[:,])\s+/u)
+      .at(-1) ?? '';
+  const sum =
+    readTask(question, language)?.kind === 'arithmetic' && solveExactly(question, language);
+  return !!sum && checkAnswer(keyFrom({ ...sum, question, language }), text) === 'right';
+}
+
+/** Praise that tells an answer which the child neither gave nor can have given in other words. */
+function isRevealInDisguise(key: LessonKey, { message, model }: Evidence, claim: string | null) {
+  const mayBeSynonym =
+    claim !== null && claim.split(/\s+/).length <= MAX_SYNONYM_WORDS && !lacksAnswer(key, claim);
+  return (
+    !mayBeSynonym && leaksAnswer(key, toSchoolbook(model.reply)) && !statesAnswer(key, message.text)
+  );
 }
 
 async function weigh(ask: Ask, lesson: KeyedLesson, evidence: Evidence): Promise<Settled> {
@@ -41,13 +83,13 @@ async function weigh(ask: Ask, lesson: KeyedLesson, evidence: Evidence): Promise
   if (model.judged !== 'correct') {
     return verdict === 'right' ? { judged: 'correct', claim, overruled: 'right' } : agreed;
   }
-  if (claim === null && !message.imageKey && lacksValue(key, message.text)) {
-    return { judged: 'not_attempt', claim: null, overruled: 'noAnswer' };
+  if (verdict === 'unknown') {
+    if (!message.imageKey && isOnlyAStep(key, message.text, claim)) {
+      return { judged: 'not_attempt', claim: null };
+    }
+    return isRevealInDisguise(key, evidence, claim) ? { ...agreed, overruled: 'right' } : agreed;
   }
-  if (verdict === 'unknown' && isOnlyAStep(key, message.text, claim)) {
-    return { judged: 'not_attempt', claim: null };
-  }
-  if (claim === null || verdict !== 'wrong') return agreed;
+  if (claim === null || verdict === 'right') return agreed;
   const isWrong = key.computed || (await isWrongOnSecondLook(ask, lesson, claim));
   return isWrong ? { judged: 'incorrect', claim, overruled: 'wrong' } : agreed;
 }
@@ -64,13 +106,16 @@ function isRepeated({ key, history }: KeyedLesson, claim: string) {
 /** The final verdict on a message, from the checker's and the model's. */
 export async function settle(ask: Ask, lesson: KeyedLesson, evidence: Evidence): Promise<Settled> {
   const { message, checked, model } = evidence;
-  if (checked.isGuessing) {
-    const overruled = model.judged === 'not_attempt' ? undefined : 'guessing';
+  if (checked.noAttempt) {
+    const overruled = model.judged === 'not_attempt' ? undefined : checked.noAttempt;
     return { judged: 'not_attempt', claim: null, overruled };
   }
 
   const settled = await weigh(ask, lesson, evidence);
   if (settled.judged !== 'incorrect') return settled;
+  if (!checked.claim && answersTutorsSum(lesson, message.text)) {
+    return { judged: 'not_attempt', claim: null, overruled: 'rightStep' };
+  }
 
   // Two photos of different working may come with the same words.
   const claim = settled.claim ?? (message.imageKey ? null : message.text);
@@ -82,6 +127,6 @@ export async function settle(ask: Ask, lesson: KeyedLesson, evidence: Evidence):
 /** The model's suggestion is the sign, but a value or a line of working is no call for help. */
 export const asksForHelp = (key: LessonKey, { message, checked, model }: Evidence) =>
   model.suggestedHintLevel > 0 &&
-  !checked.isGuessing &&
+  checked.noAttempt !== 'guessing' &&
   !isBareValue(key, message.text) &&
   readTask(message.text, key.language) === null;
