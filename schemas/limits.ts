@@ -20,3 +20,7 @@ export const MAX_CHILDREN = 20;
 export const MAX_CUSTOM_SUBJECTS = 50;
 
 export const PHOTO = { maxBytes: 5 * 1024 * 1024, maxSide: 2048, maxPixels: 50_000_000 } as const;
+
+/** Every whole number that a limit allows. */
+export const valuesOf = ({ min, max }: { min: number; max: number }) =>
+  Array.from({ length: max - min + 1 }, (_, step) => min + step);

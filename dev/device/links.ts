@@ -1,10 +1,10 @@
 import { attempt } from '@/lib/device/attempt';
-import type { Links, Outcome } from '@/lib/services';
+import type { Links, CallResult } from '@/lib/services';
 
 import { recordCall, switches, type DeviceCall } from './switchboard';
 import { showBanner } from './system-ui';
 
-function follow(call: DeviceCall, action: () => unknown): Promise<Outcome> {
+function follow(call: DeviceCall, action: () => unknown): Promise<CallResult> {
   recordCall(call);
   return switches().links ? Promise.resolve({ status: 'failed' }) : attempt(action);
 }

@@ -20,6 +20,12 @@ export function isApiError(error: unknown, ...codes: FailureCode[]): error is Ap
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** A deletion's `catch`: another device, or a try whose answer was lost, may have done it already. */
+export function alreadyGone(error: unknown): null {
+  if (isApiError(error, 'not_found')) return null;
+  throw error;
+}
+
 export function errorFromReply(body: string): ApiError {
   try {
     const { error } = errorBodySchema.parse(JSON.parse(body));

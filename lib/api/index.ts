@@ -5,7 +5,7 @@ import type { Locale } from '@/schemas/languages';
 
 import { API_URL, authHeaders, send } from './transport';
 
-export { ApiError, isApiError } from './errors';
+export { alreadyGone, ApiError, isApiError } from './errors';
 export { API_URL, download } from './transport';
 
 export const api = hc<AppType>(API_URL, { headers: authHeaders, fetch: send as typeof fetch });

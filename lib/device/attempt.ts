@@ -1,6 +1,6 @@
-import type { Outcome } from '@/lib/services';
+import type { CallResult } from '@/lib/services';
 
-export async function attempt(action: () => unknown): Promise<Outcome> {
+export async function attempt(action: () => unknown): Promise<CallResult> {
   try {
     await action();
     return { status: 'done' };

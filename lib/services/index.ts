@@ -1,8 +1,8 @@
 export type * from './billing';
+export type * from './call-result';
 export type * from './facebook';
 export type * from './haptics';
 export type * from './links';
-export type * from './outcome';
 export type * from './photos';
 export type * from './push';
 export type * from './read-aloud';

@@ -1,7 +1,7 @@
-import type { Outcome } from './outcome';
+import type { CallResult } from './call-result';
 
 export interface Links {
   /** Opens this app's page in the system's settings, where permissions are changed. */
-  openSettings: () => Promise<Outcome>;
-  openPage: (url: string) => Promise<Outcome>;
+  openSettings: () => Promise<CallResult>;
+  openPage: (url: string) => Promise<CallResult>;
 }

@@ -1,4 +1,4 @@
-import type { Outcome } from './outcome';
+import type { CallResult } from './call-result';
 
 export interface SharedFile {
   name: string;
@@ -8,5 +8,5 @@ export interface SharedFile {
 
 export interface Sharing {
   /** Stores the whole file, then opens the system's share sheet, to save or send it. */
-  share: (file: SharedFile) => Promise<Outcome>;
+  share: (file: SharedFile) => Promise<CallResult>;
 }

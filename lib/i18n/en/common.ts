@@ -14,6 +14,7 @@ export const common = {
   loading: 'Loading',
   loadFailed: 'This didn’t load',
   pageFailed: 'The page didn’t open. Try again.',
+  settingsFailed: 'Settings didn’t open. Find Askling in the device’s Settings app.',
   offline: { title: 'You’re offline', message: 'Nothing can be sent until you reconnect.' },
   notSaved: {
     title: 'Waiting for the internet',

@@ -13,7 +13,6 @@ export const notifications = {
     denied: 'Notifications are blocked',
     undetermined: 'Notifications are off',
     openSettings: 'Open system settings',
-    settingsFailed: 'Settings didn’t open. Find Askling in the device’s Settings app.',
   },
   sessionEnd: { label: 'Finished sessions', description: 'The subject and how it went' },
   weekly: { label: 'Weekly summary', description: 'Mondays at 08:00' },

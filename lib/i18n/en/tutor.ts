@@ -89,7 +89,6 @@ export const tutor = {
   },
   device: {
     openSettings: 'Open settings',
-    settingsFailed: 'Settings didn’t open. Find Askling in the device’s Settings app.',
     speech: {
       silent: 'No words came through. Try again, a little closer.',
       denied: 'The microphone is turned off for Askling. Allow it in settings, or type instead.',

@@ -16,6 +16,7 @@ export const common: Ukrainian<'common'> = {
   loading: 'Завантаження',
   loadFailed: 'Не вдалося завантажити',
   pageFailed: 'Сторінка не відкрилася. Спробуйте ще раз.',
+  settingsFailed: 'Налаштування не відкрилися. Askling можна знайти в налаштуваннях пристрою.',
   offline: { title: 'Немає інтернету', message: 'Надсилати можна буде, щойно з’явиться зв’язок.' },
   notSaved: {
     title: 'Чекаємо на інтернет',

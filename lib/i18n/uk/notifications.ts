@@ -17,7 +17,6 @@ export const notifications: Ukrainian<'notifications'> = {
     denied: 'Сповіщення заблоковано',
     undetermined: 'Сповіщення вимкнено',
     openSettings: 'Системні налаштування',
-    settingsFailed: 'Налаштування не відкрилися. Знайдіть Askling у налаштуваннях пристрою.',
   },
   sessionEnd: { label: 'Кінець заняття', description: 'Предмет і результат' },
   weekly: { label: 'Підсумки тижня', description: 'Щопонеділка о\u00A008:00' },

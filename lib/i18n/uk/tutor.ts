@@ -95,7 +95,6 @@ export const tutor: Ukrainian<'tutor'> = {
   },
   device: {
     openSettings: 'Відкрити налаштування',
-    settingsFailed: 'Не вдалося відкрити. Знайди Askling у налаштуваннях пристрою.',
     speech: {
       silent: 'Нічого не чути. Спробуй ще раз, трохи ближче.',
       denied: 'Askling не має доступу до мікрофона. Дозволь його в налаштуваннях або напиши.',

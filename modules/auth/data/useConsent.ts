@@ -1,18 +1,11 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { api, unwrap } from '@/lib/api';
-import { queryClient } from '@/lib/query-client';
+import { useAction } from '@/lib/useAction';
 
-import { familyQuery } from './useFamily';
+import { showSaved } from './useFamily';
 
 export function useConsent() {
-  return useMutation({
-    mutationFn: () => unwrap(api.family.consent.$post({ json: {} })),
-    onSuccess: () => {
-      queryClient.setQueryData(
-        familyQuery.queryKey,
-        (family) => family && { ...family, consented: true }
-      );
-    },
+  return useAction({
+    mutationFn: () => unwrap(api.family.consent.$post()),
+    onSuccess: ({ consented }) => showSaved({ consented }),
   });
 }

@@ -1,17 +1,13 @@
-import { useMutation } from '@tanstack/react-query';
-import type { z } from 'zod';
-
 import { api, unwrap } from '@/lib/api';
 import { useLocale } from '@/lib/i18n';
-import type { emailProofSchema } from '@/schemas/auth';
+import { useAction } from '@/lib/useAction';
+import type { EmailProof } from '@/schemas/auth';
 
 import { useParentSignIn } from './useParentSignIn';
 
-export type EmailProof = z.infer<typeof emailProofSchema>;
-
 export function useSendCode() {
   const locale = useLocale();
-  return useMutation({
+  return useAction({
     mutationFn: (email: string) => unwrap(api.auth.email.start.$post({ json: { email, locale } })),
   });
 }

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
-
 import { api, ApiError, unwrap } from '@/lib/api';
 import { revoke } from '@/lib/api/revocations';
 import { bearer } from '@/lib/api/transport';
 import { useServices } from '@/lib/services';
+import { useAction } from '@/lib/useAction';
 import { rememberFacebookFamily, usePreferences } from '@/state/preferences';
 
 import { useParentSignIn } from './useParentSignIn';
@@ -16,7 +15,7 @@ export function useFacebookSignIn() {
   const { facebook, secureStore } = useServices();
   const { defaults, enter } = useParentSignIn();
 
-  const attempt = useMutation({
+  const attempt = useAction({
     gcTime: 0,
     mutationFn: async (options: { anotherAccount: boolean }) => {
       const login = await facebook.signIn(options);

@@ -1,7 +1,8 @@
-import { queryOptions, skipToken, useMutation, useQuery } from '@tanstack/react-query';
+import { queryOptions, skipToken, useQuery } from '@tanstack/react-query';
 
 import { api, unwrap } from '@/lib/api';
 import { queryClient } from '@/lib/query-client';
+import { useAction } from '@/lib/useAction';
 import { rememberFamilyCode, usePreferences } from '@/state/preferences';
 
 export type RosterChild = { id: string; name: string };
@@ -23,7 +24,7 @@ export function useRoster() {
 
 /** Remembers a typed code, once it proves to be a family's. */
 export function useJoinFamily() {
-  return useMutation({
+  return useAction({
     mutationFn: lookUp,
     onSuccess: (roster, familyCode) => {
       queryClient.setQueryData(rosterQuery(familyCode).queryKey, roster);

@@ -2,6 +2,7 @@ import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { rememberFacebookFamily } from '@/state/preferences';
+import { returnToApp } from '@/tests/app/as-parent';
 import { FAMILY, refusal, renderApp } from '@/tests/app/render-app';
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -37,6 +38,32 @@ test('a pasted code signs a new parent in, who then sees the family code', async
     { body: { email: 'olena@askling.test', code: '123456', locale: 'en' } },
   ]);
   expect(sent('GET /family')[0].authorization).toBe('Bearer new-token');
+});
+
+test('a double tap mails one code, since a second would cancel the first', async () => {
+  const { sent } = await askForCode({ 'POST /auth/email/start': () => new Promise(() => {}) });
+  await fireEvent.press(screen.getByRole('button', { name: 'Send code' }));
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(sent('POST /auth/email/start')).toHaveLength(1);
+});
+
+test('agreeing is not undone by a slow refresh that began before it', async () => {
+  const app = await renderApp('/parent', {
+    as: 'parent',
+    replies: { ...replies, 'POST /family/consent': FAMILY },
+  });
+  await press('Read the privacy notice');
+  const refresh = Promise.withResolvers();
+  app.replies['GET /family'] = () => refresh.promise;
+  await returnToApp();
+  app.replies['GET /family'] = FAMILY;
+  await press('I agree');
+  await waitFor(() => expect(app.getPathname()).toBe('/parent'));
+
+  refresh.resolve({ ...FAMILY, consented: false });
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(app.getPathname()).toBe('/parent');
 });
 
 test('a wrong code is named, and a new one can be sent after a pause', async () => {

@@ -18,7 +18,7 @@ export function AddressStep({ initialEmail, onSent }: Props) {
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { email: initialEmail } });
   const sendCode = useSendCode();
   const submit = handleSubmit(({ email }) => {
-    if (!sendCode.isPending) sendCode.mutate(email, { onSuccess: () => onSent(email) });
+    sendCode.run(email, { onSuccess: () => onSent(email) });
   });
 
   return (

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useMutation } from '@tanstack/react-query';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -9,10 +8,10 @@ import { Button } from '@/components/forms/Button';
 import { FormField } from '@/components/forms/FormField';
 import { isApiError } from '@/lib/api';
 import { useErrorMessage } from '@/lib/i18n/useErrorMessage';
-import { emailProofSchema } from '@/schemas/auth';
+import { useAction } from '@/lib/useAction';
+import { emailProofSchema, type EmailProof } from '@/schemas/auth';
 import { EMAIL_CODE_MINUTES } from '@/schemas/limits';
 
-import type { EmailProof } from '../data/useEmailSignIn';
 import { findEmailCode } from '../logic/email-code';
 import { codeStyle } from './code-style';
 import { ResendCode } from './ResendCode';
@@ -34,12 +33,10 @@ export function CodeStep({ email, submitLabel, onVerify, onChangeAddress }: Prop
     defaultValues: { email, code: '' },
     reValidateMode: 'onSubmit',
   });
-  const verify = useMutation({ mutationFn: (proof: EmailProof) => onVerify(proof) });
+  const verify = useAction({ mutationFn: (proof: EmailProof) => onVerify(proof) });
   const wrongCode = isApiError(verify.error, 'wrong_code');
 
-  const submit = form.handleSubmit((proof) => {
-    if (!verify.isPending) verify.mutate(proof);
-  });
+  const submit = form.handleSubmit((proof) => verify.run(proof));
   const submitWhenWhole = (text: string) => {
     form.clearErrors();
     if (verify.isError) verify.reset();

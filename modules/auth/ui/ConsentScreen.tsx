@@ -5,7 +5,7 @@ import { ErrorNotice } from '@/components/feedback/ErrorNotice';
 import { Button } from '@/components/forms/Button';
 import { IconDisc } from '@/components/layout/IconDisc';
 import { Text } from '@/components/Text';
-import { useOpenPage } from '@/components/useOpenPage';
+import { useLinks } from '@/components/useLinks';
 import { makeStyles } from '@/lib/theme';
 
 import { useConsent } from '../data/useConsent';
@@ -23,7 +23,7 @@ const FACTS = [
 export function ConsentScreen() {
   const styles = useStyles();
   const { t } = useTranslation(['auth', 'common']);
-  const { openLegalPage } = useOpenPage();
+  const { openLegalPage } = useLinks();
   const family = useFamily().data;
   const consent = useConsent();
   const signOut = useSignOut();
@@ -55,11 +55,7 @@ export function ConsentScreen() {
         {t('consent.declaration')}
       </Text>
       <ErrorNotice error={consent.error} />
-      <Button
-        label={t('consent.agree')}
-        busy={consent.isPending}
-        onPress={() => consent.mutate()}
-      />
+      <Button label={t('consent.agree')} busy={consent.isPending} onPress={() => consent.run()} />
       <Button compact variant="plain" tone="grey" label={t('common:signOut')} onPress={signOut} />
     </AuthScaffold>
   );

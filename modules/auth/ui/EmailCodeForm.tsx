@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
-import type { EmailProof } from '../data/useEmailSignIn';
+import type { EmailProof } from '@/schemas/auth';
+
 import { AddressStep } from './AddressStep';
 import { CodeStep } from './CodeStep';
 

@@ -5,7 +5,7 @@ import { Dialog } from '@/components/feedback/Dialog';
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
 import { Button } from '@/components/forms/Button';
 import { Text } from '@/components/Text';
-import { useServices } from '@/lib/services';
+import { useLinks } from '@/components/useLinks';
 import { makeStyles } from '@/lib/theme';
 
 import { useFacebookSignIn } from '../data/useFacebookSignIn';
@@ -15,7 +15,7 @@ const FACEBOOK_SITE = 'https://www.facebook.com/';
 export function FacebookButtons() {
   const styles = useStyles();
   const { t } = useTranslation(['auth', 'common']);
-  const { links } = useServices();
+  const { openPage } = useLinks();
   const { attempt, sameAccount, keep, drop } = useFacebookSignIn();
 
   return (
@@ -35,7 +35,7 @@ export function FacebookButtons() {
           icon="facebook"
           label={t('facebook.signIn')}
           busy={attempt.isPending}
-          onPress={() => attempt.mutate({ anotherAccount: false })}
+          onPress={() => attempt.run({ anotherAccount: false })}
         />
         <Button
           compact
@@ -43,7 +43,7 @@ export function FacebookButtons() {
           tone="grey"
           label={t('facebook.another')}
           disabled={attempt.isPending}
-          onPress={() => attempt.mutate({ anotherAccount: true })}
+          onPress={() => attempt.run({ anotherAccount: true })}
         />
       </View>
       <Dialog
@@ -59,7 +59,7 @@ export function FacebookButtons() {
           icon="external-link"
           label={t('facebook.open')}
           onPress={async () => {
-            await links.openPage(FACEBOOK_SITE);
+            await openPage(FACEBOOK_SITE);
             drop();
           }}
         />

@@ -18,7 +18,7 @@ export function FamilyCodeForm() {
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { familyCode: '' } });
   const join = useJoinFamily();
   const unknownCode = isApiError(join.error, 'not_found');
-  const submit = handleSubmit(({ familyCode }) => join.mutate(familyCode));
+  const submit = handleSubmit(({ familyCode }) => join.run(familyCode));
 
   return (
     <>

@@ -35,7 +35,7 @@ export function ResendCode({ email, onSent }: Props) {
         }
         disabled={secondsLeft > 0}
         busy={sendCode.isPending}
-        onPress={() => sendCode.mutate(email, { onSuccess })}
+        onPress={() => sendCode.run(email, { onSuccess })}
       />
     </>
   );

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/forms/Button';
-import { useOpenPage } from '@/components/useOpenPage';
+import { useLinks } from '@/components/useLinks';
 
 import { STORE } from '../logic/store';
 
 export function ManageButton() {
   const { t } = useTranslation('billing');
-  const { openPage } = useOpenPage();
+  const { openPage } = useLinks();
   return (
     <Button
       compact

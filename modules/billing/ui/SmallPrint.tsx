@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/forms/Button';
-import { useOpenPage } from '@/components/useOpenPage';
+import { useLinks } from '@/components/useLinks';
 import { makeStyles } from '@/lib/theme';
 
 export function SmallPrint() {
   const styles = useStyles();
   const { t } = useTranslation('settings');
-  const { openLegalPage } = useOpenPage();
+  const { openLegalPage } = useLinks();
   return (
     <View style={styles.links}>
       {(['terms', 'privacy'] as const).map((page) => (

@@ -31,7 +31,7 @@ export function DeleteChildButton({ child, remove }: Props) {
         confirmLabel={t('common:delete')}
         busy={remove.isPending}
         error={remove.error}
-        onConfirm={() => remove.mutate(child.id, { onSuccess: () => showToast(t('remove.done')) })}
+        onConfirm={() => remove.run(child.id, { onSuccess: () => showToast(t('remove.done')) })}
         onClose={() => {
           setAsking(false);
           if (remove.isError) remove.reset();

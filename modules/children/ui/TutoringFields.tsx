@@ -8,13 +8,11 @@ import { Stepper } from '@/components/forms/Stepper';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/lib/theme';
-import { ATTEMPT_LIMIT, GRADE } from '@/schemas/limits';
+import { ATTEMPT_LIMIT, GRADE, valuesOf } from '@/schemas/limits';
 
 import type { ChildEntry, ChildFormValues } from '../logic/child-form';
 
 type Props = { control: Control<ChildFormValues, unknown, ChildEntry> };
-
-const GRADES = Array.from({ length: GRADE.max - GRADE.min + 1 }, (_, step) => GRADE.min + step);
 
 export function TutoringFields({ control }: Props) {
   const styles = useStyles();
@@ -38,7 +36,7 @@ export function TutoringFields({ control }: Props) {
         </Text>
       </View>
       <ChipRow wrap role="radiogroup" label={t('form.grade')}>
-        {[...GRADES, null].map((value) => (
+        {[...valuesOf(GRADE), null].map((value) => (
           <Chip
             key={String(value)}
             label={value === null ? t('form.noGrade') : String(value)}

@@ -1,22 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { LinkRow } from '@/components/settings/LinkRow';
-import { useServices } from '@/lib/services';
-import { showToast } from '@/state/toast';
+import { useLinks } from '@/components/useLinks';
 
 import { usePushPermission } from '../data/usePushPermission';
 
 export function PermissionRow() {
   const { t } = useTranslation('notifications');
-  const { links } = useServices();
+  const { openSettings } = useLinks();
   const { permission = 'undetermined', ask } = usePushPermission();
   const granted = permission === 'granted';
   const canAsk = permission === 'undetermined';
-
-  async function openSettings() {
-    const { status } = await links.openSettings();
-    if (status === 'failed') showToast(t('device.settingsFailed'), 'error');
-  }
 
   return (
     <LinkRow

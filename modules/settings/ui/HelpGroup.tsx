@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { LinkRow } from '@/components/settings/LinkRow';
 import { SettingsGroup } from '@/components/settings/SettingsGroup';
-import { useOpenPage } from '@/components/useOpenPage';
+import { useLinks } from '@/components/useLinks';
 
 import { useExport } from '../data/useExport';
 
 export function HelpGroup() {
   const { t } = useTranslation('settings');
-  const { openLegalPage } = useOpenPage();
+  const { openLegalPage } = useLinks();
   const download = useExport();
   return (
     <SettingsGroup title={t('groups.help')}>

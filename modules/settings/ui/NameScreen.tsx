@@ -26,7 +26,7 @@ export function NameScreen() {
     mutationFn: changeFamily,
     onSuccess: () => showToast(t('name.saved')),
   });
-  const submit = handleSubmit(save.run);
+  const submit = handleSubmit((entry) => save.run(entry));
 
   return (
     <FormScreen

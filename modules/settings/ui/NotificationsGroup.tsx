@@ -6,16 +6,13 @@ import { SwitchRow } from '@/components/settings/SwitchRow';
 import { useInstantSave } from '@/components/settings/useInstantSave';
 import { PermissionRow } from '@/modules/notifications/ui/PermissionRow';
 import type { Family, FamilyChanges } from '@/schemas/family';
-import { INACTIVITY_DAYS } from '@/schemas/limits';
+import { INACTIVITY_DAYS, valuesOf } from '@/schemas/limits';
 
 import { changeFamily } from '../data/family-changes';
 
 type Props = { family: Family };
 
-const DAYS = Array.from(
-  { length: INACTIVITY_DAYS.max - INACTIVITY_DAYS.min + 1 },
-  (_, index) => INACTIVITY_DAYS.min + index
-);
+const DAYS = valuesOf(INACTIVITY_DAYS);
 
 function useSetting<Name extends keyof FamilyChanges>(family: Family, name: Name) {
   return useInstantSave(family[name], (value) => changeFamily({ [name]: value }));

@@ -65,7 +65,7 @@ export function SupportForm() {
         icon="send"
         label={t('support.send')}
         busy={send.isPending}
-        onPress={handleSubmit(send.run)}
+        onPress={handleSubmit((entry) => send.run(entry))}
       />
       <DiscardGuard unsaved={formState.isDirty} />
     </View>

@@ -1,4 +1,4 @@
-import { api, isApiError, unwrap } from '@/lib/api';
+import { alreadyGone, api, unwrap } from '@/lib/api';
 import { queryClient } from '@/lib/query-client';
 import { OLDER_SESSIONS_KEY } from '@/modules/transcripts/data/useSessions';
 import type { SubjectChanges } from '@/schemas/subjects';
@@ -19,12 +19,7 @@ export async function changeSubject(id: string, json: SubjectChanges) {
 
 /** A subject that has sessions is only hidden. */
 export async function deleteSubject(id: string) {
-  const { result } = await unwrap(api.subjects[':id'].$delete({ param: { id } })).catch(
-    (error: unknown) => {
-      if (isApiError(error, 'not_found')) return { result: 'deleted' };
-      throw error;
-    }
-  );
+  const reply = await unwrap(api.subjects[':id'].$delete({ param: { id } })).catch(alreadyGone);
   await refreshList();
-  return result === 'hidden' ? 'hidden' : 'deleted';
+  return reply?.result === 'hidden' ? 'hidden' : 'deleted';
 }

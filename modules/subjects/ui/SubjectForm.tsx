@@ -39,7 +39,7 @@ export function SubjectForm({ subject }: Props) {
     onSuccess: (result) => showToast(t(`remove.${result}`)),
   });
 
-  const submit = handleSubmit(save.run);
+  const submit = handleSubmit((entry) => save.run(entry));
   const nameRefused =
     isApiError(save.error, 'invalid_input') && save.error.details.field === 'name';
 

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/feedback/Notice';
-import { useServices } from '@/lib/services';
-import { showToast } from '@/state/toast';
+import { useLinks } from '@/components/useLinks';
 
 import type { SpeechProblem } from '../../data/useDictation';
 import type { PhotoProblem } from '../../data/useDraftPhoto';
@@ -14,12 +13,8 @@ type Props = { problem: DeviceProblem; onClose: () => void };
 /** Says why the microphone or camera gave nothing. Only a refusal can be undone in settings. */
 export function DeviceNotice({ problem, onClose }: Props) {
   const { t } = useTranslation('tutor', { keyPrefix: 'device' });
-  const { links } = useServices();
+  const { openSettings } = useLinks();
 
-  const openSettings = async () => {
-    const { status } = await links.openSettings();
-    if (status === 'failed') showToast(t('settingsFailed'), 'error');
-  };
   return (
     <Notice
       tone="amber"

@@ -15,13 +15,13 @@ import { OpenSessionCard } from './OpenSessionCard';
 import { ProfileMenu } from './ProfileMenu';
 import { SubjectGrid } from './SubjectGrid';
 
-const QUERY_KEYS = [profileQuery.queryKey, subjectsQuery.queryKey];
+const SHOWN = [profileQuery.queryKey, subjectsQuery.queryKey];
 const ROOM_FOR_FACE = 360;
 
 export function SubjectPickerScreen() {
   const { t } = useTranslation('tutor', { keyPrefix: 'home' });
   const { width, fontScale } = useWindowDimensions();
-  const refresh = useRefresh(QUERY_KEYS);
+  const refresh = useRefresh(SHOWN);
   const subjects = useSubjects();
   const profile = useProfile();
   const child = useSignedInChild();

@@ -1,2 +1,2 @@
 /** The result of a device call that returns nothing but may fail. */
-export type Outcome = { status: 'done' } | { status: 'failed' };
+export type CallResult = { status: 'done' } | { status: 'failed' };

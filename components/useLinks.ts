@@ -5,8 +5,8 @@ import { useLocale } from '@/lib/i18n';
 import { useServices } from '@/lib/services';
 import { showToast } from '@/state/toast';
 
-/** Opens pages in the browser, and says so when one won't open. */
-export function useOpenPage() {
+/** Opens a page or the system's settings, and says so when it won't open. */
+export function useLinks() {
   const { t } = useTranslation();
   const { links } = useServices();
   const locale = useLocale();
@@ -15,7 +15,12 @@ export function useOpenPage() {
     const { status } = await links.openPage(url);
     if (status === 'failed') showToast(t('pageFailed'), 'error');
   }
+  async function openSettings() {
+    const { status } = await links.openSettings();
+    if (status === 'failed') showToast(t('settingsFailed'), 'error');
+  }
+
   const openLegalPage = (page: 'privacy' | 'terms') => openPage(legalPageUrl(page, locale));
 
-  return { openPage, openLegalPage };
+  return { openPage, openLegalPage, openSettings };
 }
