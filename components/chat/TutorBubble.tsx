@@ -21,7 +21,7 @@ export function TutorBubble({ mood, children }: Props) {
 const useStyles = makeStyles(({ colors, tones, space, radius, shadow }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm },
   bubble: {
-    maxWidth: '80%',
+    maxWidth: '86%',
     flexShrink: 1,
     gap: space.sm,
     paddingHorizontal: space.lg,

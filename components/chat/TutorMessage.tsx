@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { Touchable } from '@/components/forms/Touchable';
 import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
 import { makeStyles } from '@/lib/theme';
 import type { Message } from '@/schemas/sessions';
 
 import { Caption } from './Caption';
 import { needsCare, type Reader } from './chat-message';
 import { MessageTime } from './MessageTime';
+import { ReplyText } from './ReplyText';
 import { FACE_SIZE, TutorBubble } from './TutorBubble';
 import { WorkedSolution } from './WorkedSolution';
 
@@ -35,7 +35,11 @@ export function TutorMessage({ message, reader, actions, onReport }: Props) {
       <TutorBubble mood={caring ? 'caring' : solution ? 'happy' : 'curious'}>
         {caring && <Caption icon="heart" tone="blue" label={t('caring')} />}
         {hint && <Caption icon="zap" tone="amber" label={t(`hints.${hint}`)} />}
-        {solution ? <WorkedSolution solution={solution} /> : <Text selectable>{text}</Text>}
+        {solution ? (
+          <WorkedSolution solution={solution} />
+        ) : (
+          <ReplyText text={text} caring={caring} />
+        )}
       </TutorBubble>
       <View style={styles.actions}>
         {reader === 'parent' && (

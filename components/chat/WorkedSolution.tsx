@@ -6,6 +6,7 @@ import { makeStyles } from '@/lib/theme';
 import type { Solution } from '@/schemas/sessions';
 
 import { Caption } from './Caption';
+import { keepFormulasWhole } from './formulas';
 
 type Props = { solution: Solution };
 
@@ -29,7 +30,7 @@ export function WorkedSolution({ solution: { steps, answer } }: Props) {
                   </Text>
                 </View>
                 <Text selectable style={styles.words}>
-                  {step}
+                  {keepFormulasWhole(step)}
                 </Text>
               </View>
             ))}

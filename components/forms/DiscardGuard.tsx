@@ -17,6 +17,7 @@ export function DiscardGuard({ unsaved }: Props) {
     <ConfirmDialog
       destructive
       visible={blocked !== null}
+      icon="edit-3"
       title={t('discard.title')}
       message={t('discard.message')}
       confirmLabel={t('discard.confirm')}

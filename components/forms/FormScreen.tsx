@@ -47,6 +47,7 @@ export function FormScreen({
 
   return (
     <Screen
+      width="form"
       header={<Header title={title} back={back} />}
       footer={
         <>

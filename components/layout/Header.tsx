@@ -1,7 +1,7 @@
 import type { Href } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/forms/IconButton';
 import { Text } from '@/components/Text';
@@ -17,9 +17,16 @@ type Props = {
   actions?: ReactNode;
 };
 
+const LETTER_WIDTH = 11;
+const CONTROL_WIDTH = 72;
+
 export function Header({ title, subtitle, back, leading, actions }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const room = width - CONTROL_WIDTH * [back, leading, actions].filter(Boolean).length;
+  const isLong = title.length * LETTER_WIDTH * fontScale > room;
+
   return (
     <View style={[styles.header, back !== undefined && styles.withBack]}>
       {back !== undefined && (
@@ -27,11 +34,16 @@ export function Header({ title, subtitle, back, leading, actions }: Props) {
       )}
       {leading}
       <View style={styles.titles}>
-        <Text role="heading" variant="header" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={isLong ? 'strong' : 'header'}
+          maxFontSizeMultiplier={1.3}
+          numberOfLines={2}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="muted" numberOfLines={2}>
+          <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.3} numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}

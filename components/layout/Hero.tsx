@@ -10,6 +10,8 @@ import { Column } from './Column';
 import { ScreenLook } from './screen-context';
 
 type Props = {
+  /** A line above the title, across the whole width. */
+  overline?: string;
   title: string;
   subtitle?: string;
   leading?: ReactNode;
@@ -18,12 +20,17 @@ type Props = {
   children?: ReactNode;
 };
 
-export function Hero({ title, subtitle, leading, actions, stats, children }: Props) {
+export function Hero({ overline, title, subtitle, leading, actions, stats, children }: Props) {
   const styles = useStyles();
   const { gradient, width } = use(ScreenLook);
   return (
     <Backdrop gradient={gradient}>
       <Column width={width} style={styles.hero}>
+        {overline ? (
+          <Text variant="label" color="onSolid" style={styles.overline}>
+            {overline}
+          </Text>
+        ) : null}
         <View style={styles.top}>
           {leading}
           <View style={styles.titles}>
@@ -57,6 +64,7 @@ export function Hero({ title, subtitle, leading, actions, stats, children }: Pro
 
 const useStyles = makeStyles(({ colors, space, radius }) => ({
   hero: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.xl },
+  overline: { marginBottom: -space.lg },
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   titles: { flex: 1, gap: 2 },
   stats: { flexDirection: 'row', gap: space.sm },

@@ -7,14 +7,14 @@ import { InDetailPane } from './screen-context';
 
 type Props = { list: ReactNode; detail: ReactNode };
 
-/** A list beside its detail on a tablet. A phone shows the list alone. */
+/** A list beside its detail, if it has one, on a tablet. A phone shows the list alone. */
 export function Split({ list, detail }: Props) {
   const styles = useStyles();
-  const isTablet = useIsTablet();
+  const beside = useIsTablet() && Boolean(detail);
   return (
     <View style={styles.split}>
-      <View style={isTablet ? styles.list : styles.fill}>{list}</View>
-      {isTablet && (
+      <View style={beside ? styles.list : styles.fill}>{list}</View>
+      {beside && (
         <View style={styles.fill}>
           <InDetailPane value>{detail}</InDetailPane>
         </View>

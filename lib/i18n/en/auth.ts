@@ -46,7 +46,8 @@ export const auth = {
     title: 'Your family is ready',
     subtitle: 'One step left before your children can start.',
     codeLabel: 'Your family code',
-    codeHint: 'Children sign in with this code and their own PIN. It’s always in Settings.',
+    codeHint:
+      'Children sign in with this code and their own PIN. You’ll find the code in Settings.',
     copy: 'Copy the family code',
     copied: 'Family code copied',
     stored: {

@@ -2,6 +2,7 @@ import { PIN_LENGTH, PIN_TRIES } from '@/schemas/limits';
 
 export const children = {
   title: 'Children',
+  greeting: 'Hello, {{name}}',
   welcome: 'Welcome to Askling',
   add: 'Add child',
   totals: { sessions: 'Total sessions', alone: 'Solved alone', help: 'With help' },

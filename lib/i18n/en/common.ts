@@ -15,7 +15,7 @@ export const common = {
   loadFailed: 'This didn’t load',
   pageFailed: 'The page didn’t open. Try again.',
   settingsFailed: 'Settings didn’t open. Find Askling in the device’s Settings app.',
-  offline: { title: 'You’re offline', message: 'Nothing can be sent until you reconnect.' },
+  offline: { title: 'You’re offline', message: 'Reconnect to send anything.' },
   notSaved: {
     title: 'Waiting for the internet',
     message: 'Turn on Wi-Fi or mobile data, and this will load by itself.',

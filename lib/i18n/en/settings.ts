@@ -16,7 +16,7 @@ export const settings = {
     label: 'Your name',
     missing: 'Add your name',
     field: 'Name',
-    hint: 'You can leave this empty.',
+    hint: 'We only greet you with it. You can leave it empty.',
     saved: 'Name saved',
   },
   email: {

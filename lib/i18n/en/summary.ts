@@ -18,6 +18,7 @@ export const summary = {
   change: {
     title: 'Since the week before',
     figures: 'From {{before}} to {{now}}',
+    still: 'Still {{now}}',
     same: 'No change',
     unfinished: 'This week isn’t over yet.',
   },

@@ -15,7 +15,7 @@ export const tutor = {
     invitation: 'What’s your question?',
     ways: 'Type it, say it or take a photo.',
     start: 'Start',
-    stillOpen: 'Your last question is still open. A new one will end it.',
+    stillOpen: 'You have an open question. A new one will end it.',
     goBack: 'Go back to it',
     gone: {
       title: 'This subject isn’t here any more',
@@ -32,6 +32,7 @@ export const tutor = {
     chat: { label: 'Your message', placeholder: 'Your answer or idea' },
     send: 'Send',
     signs: 'Signs',
+    tools: 'Photo and voice',
     roomLeft_one: 'Room for {{count}} more character',
     roomLeft_other: 'Room for {{count}} more characters',
     tooLong_one: 'Too long to send. Take out {{count}} character.',

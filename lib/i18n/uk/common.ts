@@ -17,7 +17,7 @@ export const common: Ukrainian<'common'> = {
   loadFailed: 'Не вдалося завантажити',
   pageFailed: 'Сторінка не відкрилася. Спробуйте ще раз.',
   settingsFailed: 'Налаштування не відкрилися. Askling можна знайти в налаштуваннях пристрою.',
-  offline: { title: 'Немає інтернету', message: 'Надсилати можна буде, щойно з’явиться зв’язок.' },
+  offline: { title: 'Немає інтернету', message: 'Надсилання поки не працює.' },
   notSaved: {
     title: 'Чекаємо на інтернет',
     message: 'Досить увімкнути Wi-Fi чи мобільні дані, і все завантажиться саме.',
@@ -28,12 +28,12 @@ export const common: Ukrainian<'common'> = {
   },
   notFound: {
     title: 'Тут нічого немає',
-    message: 'Це посилання нікуди не веде в Askling.',
+    message: 'В Askling немає такої сторінки.',
     home: 'На початок',
   },
   discard: {
     title: 'Вийти без збереження?',
-    message: 'Введене ще не збережено.',
+    message: 'Зміни буде втрачено.',
     confirm: 'Не зберігати',
     keep: 'Редагувати далі',
   },

@@ -13,12 +13,12 @@ import type { Ukrainian } from '../ukrainian';
 
 // A text that both a child and a parent may meet is impersonal, so it needs neither «ти» nor «ви».
 export const errors: Ukrainian<'errors'> = {
-  retryIn_one: 'Забагато спроб. Повторити можна за {{count}} хвилину.',
-  retryIn_few: 'Забагато спроб. Повторити можна за {{count}} хвилини.',
-  retryIn_many: 'Забагато спроб. Повторити можна за {{count}} хвилин.',
-  retryIn_other: 'Забагато спроб. Повторити можна за {{count}} хвилини.',
+  retryIn_one: 'Забагато спроб. Повторити можна через {{count}} хвилину.',
+  retryIn_few: 'Забагато спроб. Повторити можна через {{count}} хвилини.',
+  retryIn_many: 'Забагато спроб. Повторити можна через {{count}} хвилин.',
+  retryIn_other: 'Забагато спроб. Повторити можна через {{count}} хвилини.',
   codes: {
-    offline: 'Для цього потрібен інтернет. Треба під’єднатися і спробувати ще раз.',
+    offline: 'Для цього потрібен інтернет. Варто під’єднатися і спробувати ще раз.',
     unreachable: 'Немає зв’язку з Askling. Варто перевірити інтернет і спробувати ще раз.',
     timeout: 'Відповіді надто довго немає. Варто спробувати ще раз.',
     invalid_input: 'Здається, тут помилка. Варто перевірити введене.',
@@ -57,7 +57,7 @@ export const errors: Ukrainian<'errors'> = {
     too_many_children: `У родині може бути до ${MAX_CHILDREN} дитячих профілів.`,
     too_many_subjects: `Можна додати до ${MAX_CUSTOM_SUBJECTS} власних предметів.`,
     subject_taken: 'Предмет із такою назвою вже є.',
-    subject_built_in: 'Вбудований предмет можна приховати, але не перейменувати чи видалити.',
+    subject_built_in: 'Стандартний предмет можна приховати, але не перейменувати чи видалити.',
     last_visible_subject: 'Хоча б один предмет має лишатися видимим.',
     photo_format: 'Вибери фото у форматі JPEG, PNG або WebP.',
     photo_damaged: 'Це фото не відкривається. Сфотографуй ще раз.',

@@ -18,7 +18,7 @@ export const settings: Ukrainian<'settings'> = {
     label: 'Ваше ім’я',
     missing: 'Додати ім’я',
     field: 'Ім’я',
-    hint: 'Це поле можна залишити порожнім.',
+    hint: 'Потрібне лише для привітання. Можна не вказувати.',
     saved: 'Ім’я збережено',
   },
   email: {

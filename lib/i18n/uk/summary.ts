@@ -20,6 +20,7 @@ export const summary: Ukrainian<'summary'> = {
   change: {
     title: 'Зміни за тиждень',
     figures: 'Було {{before}}, стало {{now}}',
+    still: 'Як і раніше, {{now}}',
     same: 'Без змін',
     unfinished: 'Цей тиждень іще триває.',
   },

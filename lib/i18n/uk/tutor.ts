@@ -17,8 +17,8 @@ export const tutor: Ukrainian<'tutor'> = {
     invitation: 'Яке в тебе запитання?',
     ways: 'Напиши, скажи або сфотографуй.',
     start: 'Почати',
-    stillOpen: 'Попереднє запитання ще відкрите. Якщо почнеш нове, воно завершиться.',
-    goBack: 'Повернутися до нього',
+    stillOpen: 'Нове запитання завершить попереднє.',
+    goBack: 'Повернутися',
     gone: {
       title: 'Цього предмета вже немає',
       message: 'Можливо, батьки його приховали.',
@@ -34,6 +34,7 @@ export const tutor: Ukrainian<'tutor'> = {
     chat: { label: 'Твоє повідомлення', placeholder: 'Твоя відповідь чи ідея' },
     send: 'Надіслати',
     signs: 'Знаки',
+    tools: 'Фото й голос',
     roomLeft_one: 'Поміститься ще {{count}} символ',
     roomLeft_few: 'Поміститься ще {{count}} символи',
     roomLeft_many: 'Поміститься ще {{count}} символів',
@@ -132,7 +133,7 @@ export const tutor: Ukrainian<'tutor'> = {
   finish: {
     solved_alone: {
       title: 'Тобі вдалося!',
-      message: 'Жодної підказки. Це все твої власні думки.',
+      message: 'Без жодної підказки, своїм розумом.',
     },
     solved_with_hints: {
       title: 'Вийшло!',

@@ -9,11 +9,15 @@ import { emailProofSchema } from '@/schemas/auth';
 
 import { useSendCode } from '../data/useEmailSignIn';
 
-type Props = { initialEmail: string; onSent: (email: string) => void };
+type Props = {
+  initialEmail: string;
+  onType?: (text: string) => void;
+  onSent: (email: string) => void;
+};
 
 const resolver = zodResolver(emailProofSchema.pick({ email: true }));
 
-export function AddressStep({ initialEmail, onSent }: Props) {
+export function AddressStep({ initialEmail, onType, onSent }: Props) {
   const { t } = useTranslation('auth');
   const { control, handleSubmit } = useForm({ resolver, defaultValues: { email: initialEmail } });
   const sendCode = useSendCode();
@@ -35,6 +39,7 @@ export function AddressStep({ initialEmail, onSent }: Props) {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="send"
+        onChangeText={onType}
         onSubmitEditing={() => void submit()}
       />
       <ErrorNotice error={sendCode.error} />

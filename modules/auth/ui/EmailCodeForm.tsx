@@ -10,12 +10,13 @@ type Props = {
   /** Its rejection is shown beside the code. */
   onVerify: (proof: EmailProof) => Promise<unknown>;
   initialEmail?: string;
+  onType?: (address: string) => void;
   /** Offered under the address, until a code is sent. */
   alternative?: ReactNode;
 };
 
 /** Proves that an address is the parent's own: asks for it, mails a code, and asks for that. */
-export function EmailCodeForm({ initialEmail = '', alternative, ...codeStep }: Props) {
+export function EmailCodeForm({ initialEmail = '', onType, alternative, ...codeStep }: Props) {
   const [{ email, sent }, setProgress] = useState({ email: initialEmail, sent: false });
 
   return sent ? (
@@ -26,7 +27,11 @@ export function EmailCodeForm({ initialEmail = '', alternative, ...codeStep }: P
     />
   ) : (
     <>
-      <AddressStep initialEmail={email} onSent={(to) => setProgress({ email: to, sent: true })} />
+      <AddressStep
+        initialEmail={email}
+        onType={onType}
+        onSent={(to) => setProgress({ email: to, sent: true })}
+      />
       {alternative}
     </>
   );

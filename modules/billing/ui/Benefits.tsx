@@ -20,7 +20,7 @@ export function Benefits() {
     <Card style={styles.card}>
       {BENEFITS.map(({ key, ...disc }) => (
         <View key={key} accessible style={styles.benefit}>
-          <IconDisc {...disc} size={40} />
+          <IconDisc {...disc} size={40} soft tile />
           <View style={styles.texts}>
             <Text variant="strong">{t(`benefits.${key}.title`)}</Text>
             <Text variant="secondary" color="muted">

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { QueryView } from '@/components/feedback/QueryView';
 import { CardGrid } from '@/components/layout/CardGrid';
@@ -13,8 +14,13 @@ import { SmallPrint } from './SmallPrint';
 import { Subscribed } from './Subscribed';
 import { SubscriptionHero } from './SubscriptionHero';
 
+// On a shorter phone the price goes first, or it would lie below the fold.
+const ROOM_FOR_BOTH_CARDS = 720;
+
 export function SubscriptionScreen() {
   const { t } = useTranslation('billing');
+  const { height, fontScale } = useWindowDimensions();
+  const isShort = height / fontScale < ROOM_FOR_BOTH_CARDS;
   const query = useFamily();
   const plan = query.data && planOf(query.data);
 
@@ -25,15 +31,19 @@ export function SubscriptionScreen() {
       header={!plan && <Header title={t('title')} back="/parent/settings" />}
     >
       <QueryView query={query}>
-        {(family) => (
-          <>
-            <CardGrid>
-              <Benefits key="benefits" />
-              {isSubscribed(planOf(family)) ? <Subscribed key="plan" /> : <Offer key="plan" />}
-            </CardGrid>
-            <SmallPrint />
-          </>
-        )}
+        {(family) => {
+          const subscribed = isSubscribed(planOf(family));
+          const cards = [
+            <Benefits key="benefits" />,
+            subscribed ? <Subscribed key="plan" /> : <Offer key="plan" />,
+          ];
+          return (
+            <>
+              <CardGrid>{subscribed || isShort ? cards.reverse() : cards}</CardGrid>
+              <SmallPrint />
+            </>
+          );
+        }}
       </QueryView>
     </Screen>
   );

@@ -1,14 +1,13 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { alreadyGone, api } from '@/lib/api';
 import { useServices } from '@/lib/services';
-import { useAction } from '@/lib/useAction';
 import { forgetDraftsOf } from '@/state/drafts';
 
 export function useDeleteChild() {
   const queryClient = useQueryClient();
   const { photos } = useServices();
-  return useAction({
+  return useMutation({
     mutationFn: (id: string) => api.children[':id'].$delete({ param: { id } }).catch(alreadyGone),
     // Drafts, lists, transcripts and summaries are saved on the device. None may outlive the child.
     onSuccess: (_, id) => {

@@ -24,7 +24,7 @@ export function ChildCard({ child }: Props) {
   const { id, name, lastStudiedAt, lockedUntil } = child;
 
   return (
-    <Card aria-label={name}>
+    <Card aria-label={name} style={styles.card}>
       <View style={styles.head}>
         <Avatar name={name} />
         <View style={styles.titles}>
@@ -57,22 +57,29 @@ export function ChildCard({ child }: Props) {
         help={child.helpCount}
         unfinished={child.abandonedCount}
       />
-      <View style={styles.rule} />
-      <RecentDays days={child.recentDays} />
-      <Button
-        compact
-        variant="soft"
-        icon="message-circle"
-        label={t('card.sessions')}
-        aria-label={t('card.sessionsOf', { name })}
-        onPress={() => router.navigate({ pathname: '/parent/sessions', params: { childId: id } })}
-      />
+      {lastStudiedAt ? (
+        <>
+          <View style={styles.rule} />
+          <RecentDays days={child.recentDays} />
+          <Button
+            compact
+            variant="soft"
+            icon="message-circle"
+            label={t('card.sessions')}
+            aria-label={t('card.sessionsOf', { name })}
+            onPress={() =>
+              router.navigate({ pathname: '/parent/sessions', params: { childId: id } })
+            }
+          />
+        </>
+      ) : null}
     </Card>
   );
 }
 
 const useStyles = makeStyles(({ colors, space }) => ({
+  card: { flexGrow: 1 },
   head: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   titles: { flex: 1 },
-  rule: { height: 1, backgroundColor: colors.divider },
+  rule: { height: 1, marginTop: 'auto', backgroundColor: colors.divider },
 }));

@@ -3,6 +3,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormScreen } from '@/components/forms/FormScreen';
+import { ConfirmRow } from '@/components/settings/ConfirmRow';
+import { SettingsGroup } from '@/components/settings/SettingsGroup';
 import { isApiError } from '@/lib/api';
 import { useErrorMessage } from '@/lib/i18n/useErrorMessage';
 import type { Child } from '@/schemas/children';
@@ -11,14 +13,13 @@ import { showToast } from '@/state/toast';
 import { useDeleteChild } from '../data/useDeleteChild';
 import { useSaveChild } from '../data/useSaveChild';
 import { childFormSchema, initialValues } from '../logic/child-form';
-import { DeleteChildButton } from './DeleteChildButton';
 import { ProfileFields } from './ProfileFields';
 import { TutoringFields } from './TutoringFields';
 
 type Props = { child?: Child };
 
 export function ChildForm({ child }: Props) {
-  const { t } = useTranslation('children');
+  const { t } = useTranslation(['children', 'common']);
   const errorMessage = useErrorMessage();
   const save = useSaveChild(child);
   const remove = useDeleteChild();
@@ -54,7 +55,23 @@ export function ChildForm({ child }: Props) {
         onPinChange={pinError ? save.reset : undefined}
       />
       <TutoringFields control={control} />
-      {child && <DeleteChildButton child={child} remove={remove} />}
+      {child && (
+        <SettingsGroup>
+          <ConfirmRow
+            destructive
+            icon="trash-2"
+            tone="red"
+            label={t('remove.action')}
+            question={t('remove.title', { name: child.name })}
+            consequence={t('remove.message')}
+            confirmLabel={t('common:delete')}
+            onConfirm={async () => {
+              await remove.mutateAsync(child.id);
+              showToast(t('remove.done'));
+            }}
+          />
+        </SettingsGroup>
+      )}
     </FormScreen>
   );
 }

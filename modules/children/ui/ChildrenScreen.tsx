@@ -9,7 +9,7 @@ import { Hero } from '@/components/layout/Hero';
 import { Screen } from '@/components/layout/Screen';
 import { useIsTablet } from '@/lib/theme';
 import { useRefresh } from '@/lib/useRefresh';
-import { familyQuery } from '@/modules/auth/data/useFamily';
+import { familyQuery, useFamily } from '@/modules/auth/data/useFamily';
 import { PlanReminder } from '@/modules/billing/ui/PlanReminder';
 import { NotificationInvitation } from '@/modules/notifications/ui/NotificationInvitation';
 import { alertsQuery } from '@/modules/transcripts/data/useAlerts';
@@ -27,6 +27,7 @@ export function ChildrenScreen() {
   const { t } = useTranslation('children');
   const isTablet = useIsTablet();
   const query = useChildren();
+  const name = useFamily().data?.displayName;
   const refresh = useRefresh(SHOWN);
   const totals = query.data?.length ? familyTotals(query.data) : undefined;
   const addChild = {
@@ -37,6 +38,7 @@ export function ChildrenScreen() {
 
   const hero = (
     <Hero
+      overline={name && t('greeting', { name })}
       title={t('title')}
       subtitle={query.data?.length === 0 ? t('welcome') : undefined}
       actions={

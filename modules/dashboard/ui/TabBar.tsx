@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Mark } from '@/components/art/Mark';
 import { makeStyles } from '@/lib/theme';
@@ -8,16 +8,20 @@ import { TabButton } from './TabButton';
 
 type Props = BottomTabBarProps & { rail: boolean };
 
+// A phone on its side has a rail too, but only the height for the tabs.
+const ROOM_FOR_MARK = 480;
+
 /** A bar at a phone's foot, a rail at a tablet's side. Each tab is as wide as its label needs. */
 export function TabBar({ state, descriptors, emitter, navigateToTab, insets, rail }: Props) {
   const styles = useStyles();
+  const { height } = useWindowDimensions();
   const clearance = rail
     ? { paddingTop: insets.top, paddingLeft: insets.left }
     : { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
     <View style={[rail ? styles.rail : styles.bar, clearance]}>
-      {rail && (
+      {rail && height >= ROOM_FOR_MARK && (
         <View style={styles.mark}>
           <Mark size={44} />
         </View>

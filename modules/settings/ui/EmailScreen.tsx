@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { SceneDrawing } from '@/components/art/SceneDrawing';
 import { QueryView } from '@/components/feedback/QueryView';
+import { DiscardGuard } from '@/components/forms/DiscardGuard';
 import { Card } from '@/components/layout/Card';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
@@ -22,6 +23,7 @@ export function EmailScreen() {
   const { t } = useTranslation('settings');
   const query = useFamily();
   const [done, setDone] = useState(false);
+  const [unsaved, setUnsaved] = useState(false);
 
   // From an effect, so that a slow answer can't close a screen that the parent has moved on to.
   useEffect(() => {
@@ -51,12 +53,14 @@ export function EmailScreen() {
               <EmailCodeForm
                 initialEmail={hasEmailSignIn ? undefined : (email ?? undefined)}
                 submitLabel={t('email.confirm')}
+                onType={(address) => setUnsaved(address.trim() !== '')}
                 onVerify={save}
               />
             </Card>
           </>
         )}
       </QueryView>
+      <DiscardGuard unsaved={unsaved && !done} />
     </Screen>
   );
 }

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { QueryView } from '@/components/feedback/QueryView';
 import { CardGrid } from '@/components/layout/CardGrid';
+import { CardStack } from '@/components/layout/CardStack';
 import { Header } from '@/components/layout/Header';
 import { Screen } from '@/components/layout/Screen';
-import { makeStyles } from '@/lib/theme';
 import { useRefresh } from '@/lib/useRefresh';
 import { familyQuery, useFamily } from '@/modules/auth/data/useFamily';
 import { planOf } from '@/modules/billing/logic/plan';
@@ -22,7 +21,6 @@ import { NotificationsGroup } from './NotificationsGroup';
 const SHOWN = [familyQuery.queryKey, subjectsQuery.queryKey];
 
 export function SettingsScreen() {
-  const styles = useStyles();
   const { t } = useTranslation('dashboard');
   const query = useFamily();
   const refresh = useRefresh(SHOWN);
@@ -35,15 +33,15 @@ export function SettingsScreen() {
             <PlanCard plan={planOf(family)} />
             {family.email === null && <EmailInvitation />}
             <CardGrid>
-              <View key="family" style={styles.column}>
+              <CardStack key="family">
                 <FamilyGroup family={family} />
                 <NotificationsGroup family={family} />
-              </View>
-              <View key="parent" style={styles.column}>
+              </CardStack>
+              <CardStack key="parent">
                 <AccountGroup family={family} />
                 <HelpGroup />
                 <LeavingGroup family={family} />
-              </View>
+              </CardStack>
             </CardGrid>
           </>
         )}
@@ -52,5 +50,3 @@ export function SettingsScreen() {
     </Screen>
   );
 }
-
-const useStyles = makeStyles(({ space }) => ({ column: { gap: space.lg } }));

@@ -12,7 +12,7 @@ export function SummaryCard({ title, note, children }: Props) {
     <Card title={title} style={styles.card}>
       {children}
       {note ? (
-        <Text variant="secondary" color="muted" style={styles.note}>
+        <Text variant="secondary" color="muted">
           {note}
         </Text>
       ) : null}
@@ -21,6 +21,5 @@ export function SummaryCard({ title, note, children }: Props) {
 }
 
 const useStyles = makeStyles(({ space }) => ({
-  card: { flexGrow: 1, gap: space.lg },
-  note: { marginTop: 'auto' },
+  card: { gap: space.lg },
 }));

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/feedback/EmptyState';
 import { QueryView } from '@/components/feedback/QueryView';
 import { CardGrid } from '@/components/layout/CardGrid';
+import { CardStack } from '@/components/layout/CardStack';
 import { Screen } from '@/components/layout/Screen';
 import { useRefresh } from '@/lib/useRefresh';
 import { summaryFilterSchema } from '@/schemas/summary';
@@ -55,10 +56,14 @@ export function SummaryScreen() {
         {(summary) => (
           <>
             <CardGrid>
-              <OutcomeChart key="outcomes" tally={summary.total} />
-              <WeekChange key="change" summary={summary} />
-              <ByChild key="children" summary={summary} />
-              <BySubject key="subjects" summary={summary} />
+              <CardStack key="week">
+                <OutcomeChart tally={summary.total} />
+                <WeekChange summary={summary} />
+              </CardStack>
+              <CardStack key="parts">
+                <ByChild summary={summary} />
+                <BySubject summary={summary} />
+              </CardStack>
             </CardGrid>
             {summary.neededHelp.length > 0 && <NeededHelp sessions={summary.neededHelp} />}
           </>

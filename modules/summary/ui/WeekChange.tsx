@@ -32,7 +32,10 @@ export function WeekChange({ summary: { total, weekBefore, laterWeek } }: Props)
           key={key}
           leading={<IconDisc soft tile icon={icon} tone={tone} size={40} />}
           title={t(key)}
-          subtitle={t('change.figures', { now: of(total), before: of(weekBefore) })}
+          subtitle={t(of(total) === of(weekBefore) ? 'change.still' : 'change.figures', {
+            now: of(total),
+            before: of(weekBefore),
+          })}
           trailing={pillFor(of(total) - of(weekBefore))}
         />
       ))}

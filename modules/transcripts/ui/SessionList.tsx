@@ -6,6 +6,7 @@ import { RefreshControl, View } from 'react-native';
 import { ErrorNotice } from '@/components/feedback/ErrorNotice';
 import { LoadingState } from '@/components/feedback/LoadingState';
 import { QueryView } from '@/components/feedback/QueryView';
+import { Scroller } from '@/components/layout/Scroller';
 import { usePull } from '@/components/layout/usePull';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/i18n/useFormat';
@@ -33,11 +34,20 @@ const SHOWN = [SESSIONS_KEY, childrenQuery.queryKey, subjectsQuery.queryKey];
 export function SessionList({ feed, openId, onOpen, empty }: Props) {
   const styles = useStyles();
   const format = useFormat();
-  const pull = usePull(useRefresh(SHOWN));
+  const refresh = useRefresh(SHOWN);
+  const pull = usePull(refresh);
   const focused = useIsFocused();
   const { list, leaveFrom } = useReturnToRow<SessionDetails>();
   useScrollToTop(list);
   const { sessions, newest, loadMore, loadingMore, moreError } = feed;
+
+  if (sessions.length === 0) {
+    return (
+      <Scroller onRefresh={refresh}>
+        <QueryView query={newest}>{() => empty}</QueryView>
+      </Scroller>
+    );
+  }
 
   return (
     <FlashList
@@ -69,7 +79,7 @@ export function SessionList({ feed, openId, onOpen, empty }: Props) {
       onEndReachedThreshold={1}
       refreshControl={<RefreshControl {...pull} />}
       contentContainerStyle={styles.content}
-      ListEmptyComponent={<QueryView query={newest}>{() => empty}</QueryView>}
+
       ListFooterComponent={
         loadingMore ? <LoadingState /> : <ErrorNotice error={moreError} onRetry={loadMore} />
       }

@@ -25,24 +25,29 @@ export function SessionsScreen() {
   const [chosenId, setChosenId] = useState<string>();
   const openId = isTablet ? feed.sessions.find(({ id }) => id === chosenId)?.id : undefined;
 
+  const filtered = Boolean(filter.childId ?? filter.subjectId);
+  const browsing = filtered || feed.sessions.length > 0;
+
   const list = (
     <Screen scroll={false} header={<Header title={t('title')} />}>
-      <View style={styles.filters}>
-        <FilterChips
-          label={t('filter.child')}
-          allLabel={t('filter.allChildren')}
-          options={children}
-          value={filter.childId}
-          onChange={(childId) => change({ childId })}
-        />
-        <FilterChips
-          label={t('filter.subject')}
-          allLabel={t('filter.allSubjects')}
-          options={subjects}
-          value={filter.subjectId}
-          onChange={(subjectId) => change({ subjectId })}
-        />
-      </View>
+      {browsing && (
+        <View style={styles.filters}>
+          <FilterChips
+            label={t('filter.child')}
+            allLabel={t('filter.allChildren')}
+            options={children}
+            value={filter.childId}
+            onChange={(childId) => change({ childId })}
+          />
+          <FilterChips
+            label={t('filter.subject')}
+            allLabel={t('filter.allSubjects')}
+            options={subjects}
+            value={filter.subjectId}
+            onChange={(subjectId) => change({ subjectId })}
+          />
+        </View>
+      )}
       <SessionList
         key={JSON.stringify(filter)}
         feed={feed}
@@ -50,7 +55,7 @@ export function SessionsScreen() {
         onOpen={isTablet ? setChosenId : (id) => router.navigate(`/parent/transcript/${id}`)}
         empty={
           <NoSessions
-            filtered={Boolean(filter.childId ?? filter.subjectId)}
+            filtered={filtered}
             onShowAll={() => change({ childId: undefined, subjectId: undefined })}
           />
         }
@@ -65,7 +70,7 @@ export function SessionsScreen() {
     </Screen>
   );
 
-  return <Split list={list} detail={detail} />;
+  return <Split list={list} detail={browsing && detail} />;
 }
 
 const useStyles = makeStyles(({ space }) => ({

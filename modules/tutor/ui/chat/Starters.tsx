@@ -24,8 +24,6 @@ export function Starters({ place, language, waiting, onSend }: Props) {
   const cramped = useKeyboardCrowdsOut('extras');
   const draft = useDraft(place);
   if (cramped) return null;
-  // Their room is kept, or the chat would jump at the first letter and at every reply.
-  if (draft || waiting) return <View style={styles.starters} />;
 
   return (
     <View style={styles.starters}>
@@ -34,6 +32,8 @@ export function Starters({ place, language, waiting, onSend }: Props) {
           <Chip
             key={phrase}
             icon={icon}
+            // Faded and not hidden, or the chat would jump at the first letter and at every reply.
+            disabled={Boolean(draft) || waiting}
             label={STARTERS[language][phrase]}
             onPress={() => {
               editDraft(place, { text: STARTERS[language][phrase] });
@@ -46,6 +46,6 @@ export function Starters({ place, language, waiting, onSend }: Props) {
   );
 }
 
-const useStyles = makeStyles(({ size, space }) => ({
-  starters: { minHeight: size.touch, marginBottom: space.sm },
+const useStyles = makeStyles(({ space }) => ({
+  starters: { paddingTop: space.xs, paddingBottom: space.sm },
 }));

@@ -11,6 +11,7 @@ import { editDraft, useDraft, type DraftPlace } from '@/state/drafts';
 import { useDictation } from '../../data/useDictation';
 import { useDraftPhoto } from '../../data/useDraftPhoto';
 import { isSendable } from '../../logic/draft';
+import { signsFor } from '../../logic/signs';
 import { DeviceNotice, type DeviceProblem } from './DeviceNotice';
 import { DictationButtons } from './DictationButtons';
 import { DraftField } from './DraftField';
@@ -20,6 +21,7 @@ import { PhotoButton } from './PhotoButton';
 import { PhotoPreview } from './PhotoPreview';
 import { SignKeys } from './SignKeys';
 import { useCursor } from './useCursor';
+import { useFoldedTools } from './useFoldedTools';
 
 type Props = {
   place: DraftPlace;
@@ -40,6 +42,7 @@ export function Composer({ place, subjectKey, send }: Props) {
   const [problem, setProblem] = useState<DeviceProblem | null>(null);
   const dictation = useDictation(place, setProblem);
   const photo = useDraftPhoto(place, setProblem);
+  const tools = useFoldedTools(!roomy && signsFor(subjectKey).length > 0);
   const { field, insert } = useCursor(text, (typed) => {
     dictation.interrupt();
     setProblem(null);
@@ -59,6 +62,10 @@ export function Composer({ place, subjectKey, send }: Props) {
       <View style={styles.row}>
         <DraftField
           {...field}
+          onChangeText={(typed) => {
+            tools.fold();
+            field.onChangeText(typed);
+          }}
           roomy={roomy}
           aria-label={t(`composer.${place.screen}.label`)}
           placeholder={t(`composer.${place.screen}.placeholder`)}
@@ -73,6 +80,7 @@ export function Composer({ place, subjectKey, send }: Props) {
             onPress={() => {
               dictation.interrupt();
               setProblem(null);
+              tools.unfold();
               send.onPress();
             }}
           />
@@ -82,12 +90,24 @@ export function Composer({ place, subjectKey, send }: Props) {
       {roomy && keys}
       {roomy && notice}
       <View style={[styles.row, roomy && styles.wrapping]}>
-        <PhotoButton roomy={roomy} onPick={photo.pick} />
-        <DictationButtons
-          roomy={roomy}
-          listening={dictation.listening}
-          onPress={dictation.toggle}
-        />
+        {tools.folded ? (
+          <IconButton
+            icon="chevron-right"
+            label={t('composer.tools')}
+            variant="soft"
+            tone="blue"
+            onPress={tools.unfold}
+          />
+        ) : (
+          <>
+            <PhotoButton roomy={roomy} onPick={photo.pick} />
+            <DictationButtons
+              roomy={roomy}
+              listening={dictation.listening}
+              onPress={dictation.toggle}
+            />
+          </>
+        )}
         {!roomy && keys}
       </View>
     </View>

@@ -33,7 +33,7 @@ export function DictationButtons({ roomy, listening, onPress }: Props) {
   return (
     <View style={[styles.pair, roomy && styles.roomy]}>
       {roomy ? (
-        <Button {...microphone} onPress={onPress} style={styles.roomy} />
+        <Button {...microphone} onPress={onPress} style={styles.speak} />
       ) : (
         <IconButton {...microphone} onPress={onPress} />
       )}
@@ -64,6 +64,7 @@ export function DictationButtons({ roomy, listening, onPress }: Props) {
 const useStyles = makeStyles(({ colors, tones, space, radius, size }) => ({
   pair: { flexDirection: 'row', borderRadius: radius.round, backgroundColor: tones.blue.tint },
   roomy: { flexGrow: 1, borderRadius: radius.control },
+  speak: { flexGrow: 1, paddingHorizontal: space.sm },
   rule: { width: 1, marginVertical: space.md, backgroundColor: colors.outline },
   language: {
     minWidth: size.touch,

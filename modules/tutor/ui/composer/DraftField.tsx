@@ -1,14 +1,23 @@
 import { useState, type Ref } from 'react';
-import { TextInput, type TextInputInstance, type TextInputProps } from 'react-native';
+import {
+  TextInput,
+  useWindowDimensions,
+  type TextInputInstance,
+  type TextInputProps,
+} from 'react-native';
 
 import { makeStyles, useTheme } from '@/lib/theme';
 
 type Props = TextInputProps & { roomy: boolean; ref: Ref<TextInputInstance> };
 
+// Leaves Photo and Speak in view on the smallest phone.
+const SHARE_OF_SCREEN = 0.14;
+
 /** Grows with its text. It has no `maxLength`, which would cut a long paste without a word. */
 export function DraftField({ roomy, ...input }: Props) {
   const styles = useStyles();
   const { colors, scheme } = useTheme();
+  const minHeight = Math.max(72, useWindowDimensions().height * SHARE_OF_SCREEN);
   const [focused, setFocused] = useState(false);
   return (
     <TextInput
@@ -23,7 +32,7 @@ export function DraftField({ roomy, ...input }: Props) {
       maxFontSizeMultiplier={2}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
-      style={[styles.field, roomy && styles.roomy, focused && styles.focused]}
+      style={[styles.field, roomy && [styles.roomy, { minHeight }], focused && styles.focused]}
     />
   );
 }
@@ -46,7 +55,6 @@ const useStyles = makeStyles(({ colors, tones, typography, space, radius, size }
     backgroundColor: colors.page,
   },
   roomy: {
-    minHeight: 120,
     maxHeight: 200,
     paddingVertical: space.md,
     fontSize: typography.cardTitle.fontSize,

@@ -50,4 +50,4 @@ export function PhotoButton({ roomy, onPick }: Props) {
   );
 }
 
-const styles = StyleSheet.create({ roomy: { flexGrow: 1 } });
+const styles = StyleSheet.create({ roomy: { flexGrow: 1, paddingHorizontal: 8 } });

@@ -10,15 +10,16 @@ import type { SubjectLabel } from '@/schemas/subjects';
 
 type Props = { subjects: SubjectLabel[] };
 
-const NARROWEST_CELL = 150;
+const PHONE = { narrowestCell: 150, drawingSize: 72, type: 'strong' } as const;
+const TABLET = { narrowestCell: 240, drawingSize: 148, type: 'header' } as const;
 const MAX_COLUMNS = 4;
 
 export function SubjectGrid({ subjects }: Props) {
   const styles = useStyles();
   const subjectName = useSubjectName();
-  const drawingSize = useIsTablet() ? 112 : 72;
+  const { narrowestCell, drawingSize, type } = useIsTablet() ? TABLET : PHONE;
   const { width, fontScale } = useWindowDimensions();
-  const columns = Math.min(MAX_COLUMNS, Math.floor(width / fontScale / NARROWEST_CELL)) || 1;
+  const columns = Math.min(MAX_COLUMNS, Math.floor(width / fontScale / narrowestCell)) || 1;
 
   return (
     <View style={styles.grid}>
@@ -26,7 +27,7 @@ export function SubjectGrid({ subjects }: Props) {
         <View key={subject.id} style={[styles.cell, { width: `${99.9 / columns}%` }]}>
           <Card style={styles.card} onPress={() => router.navigate(`/child/ask/${subject.id}`)}>
             <SubjectDrawing subjectKey={subject.key} size={drawingSize} />
-            <Text variant="strong" center style={styles.name}>
+            <Text variant={type} center style={styles.name}>
               {subjectName(subject)}
             </Text>
           </Card>

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { TutorFace } from '@/components/art/TutorFace';
+import { Mark } from '@/components/art/Mark';
 import { QueryView } from '@/components/feedback/QueryView';
 import { Hero } from '@/components/layout/Hero';
 import { Screen } from '@/components/layout/Screen';
@@ -16,11 +16,12 @@ import { ProfileMenu } from './ProfileMenu';
 import { SubjectGrid } from './SubjectGrid';
 
 const SHOWN = [profileQuery.queryKey, subjectsQuery.queryKey];
-const ROOM_FOR_FACE = 360;
+const ROOM_FOR_MARK = 360;
 
 export function SubjectPickerScreen() {
   const { t } = useTranslation('tutor', { keyPrefix: 'home' });
-  const { width, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const markSize = Math.round(Math.min(width, height) * 0.15);
   const refresh = useRefresh(SHOWN);
   const subjects = useSubjects();
   const profile = useProfile();
@@ -33,7 +34,7 @@ export function SubjectPickerScreen() {
       onRefresh={refresh}
       hero={
         <Hero
-          leading={width / fontScale >= ROOM_FOR_FACE && <TutorFace size={56} mood="happy" />}
+          leading={width / fontScale >= ROOM_FOR_MARK && <Mark size={markSize} />}
           title={t('greeting', { name })}
           subtitle={t('prompt')}
           actions={<ProfileMenu name={name} />}

@@ -1,7 +1,6 @@
 import { Redirect, router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '@/components/feedback/Notice';
 import { Card } from '@/components/layout/Card';
 import { Screen } from '@/components/layout/Screen';
 import type { SubjectLabel } from '@/schemas/subjects';
@@ -17,6 +16,7 @@ import { HonestyNote } from '../HonestyNote';
 import { SubjectHeader } from '../SubjectHeader';
 import { Invitation } from './Invitation';
 import { StartBar } from './StartBar';
+import { StillOpenNote } from './StillOpenNote';
 
 type Props = { subject: SubjectLabel };
 
@@ -41,12 +41,7 @@ export function NewQuestion({ subject }: Props) {
       header={<SubjectHeader subject={subject} subtitle={t('title')} />}
       footer={<StartBar place={place} sender={sender} />}
     >
-      {open && (
-        <Notice
-          message={t('stillOpen')}
-          action={{ label: t('goBack'), onPress: () => router.replace(`/child/chat/${open.id}`) }}
-        />
-      )}
+      {open && <StillOpenNote sessionId={open.id} />}
       <Invitation />
       <Card>
         <Composer place={place} subjectKey={subject.key} />

@@ -1,0 +1,14 @@
+const SPACED_SIGNS = /\S+(?: [-+−×÷·=<>≤≥≈→] \S+)+/g;
+const RELATION = /[=<>≤≥≈→]|\d ?[-+−×÷·] ?[\d(]/;
+const WORD = /\p{Ll}{3}|\p{Script=Cyrillic}{2}/u;
+
+// Any longer, and the narrowest bubble would have to break it in the middle of a number.
+const LONGEST_UNBROKEN = 16;
+
+/** Stops a line from breaking inside a short formula, as in "x" above "= 4". */
+export const keepFormulasWhole = (text: string) =>
+  text.replace(SPACED_SIGNS, (formula) =>
+    formula.length > LONGEST_UNBROKEN ? formula : formula.replaceAll(' ', '\u00A0')
+  );
+
+export const isFormula = (line: string) => RELATION.test(line) && !WORD.test(line);
