@@ -34,6 +34,7 @@ export function ChipRow({ label, role = 'group', wrap, chosenAt, children }: Pro
     <ScrollView
       ref={scroller}
       horizontal
+      tabIndex={0}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scroller}

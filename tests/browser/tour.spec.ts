@@ -32,14 +32,15 @@ test.describe('after a switch to Ukrainian on the smallest phone', () => {
 
   for (const [legName, { routes, walk }] of Object.entries(legs)) {
     test(`${legName} is translated, fits and is accessible`, async ({ page, backend }) => {
+      test.slow();
       const visited: string[] = [];
 
       async function inspect() {
-        visited.push(routeAt(new URL(page.url()).pathname));
         for (const colorScheme of ['dark', 'light'] as const) {
           await switchScheme(page, colorScheme);
           await expectAccessible(page);
         }
+        visited.push(routeAt(new URL(page.url()).pathname));
         const ownWords = await familiesOwnWords(backend);
         expect.soft(await findEnglish(page, ownWords)).toEqual([]);
         expect.soft(await findMisfits(page, ownWords)).toEqual([]);

@@ -61,7 +61,7 @@ export const longNames: Leg = {
     await peek('profile-menu', 'tutor:menu.open');
     await tap(words.longSubject);
     await stop('new-question', 'tutor:ask.stillOpen');
-    await press('tutor:ask.goBack');
+    await visitor.text('tutor:ask.goBack').click();
     await stop('chat', 'tutor:listen.start');
   },
 };
