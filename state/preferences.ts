@@ -9,6 +9,8 @@ type Preferences = {
   /** Null until somebody chooses, so that the app follows the device. */
   locale: Locale | null;
   familyCode: string | null;
+  /** Set for good once a family code has been remembered, since a child can clear the code. */
+  sharedWithChildren: boolean;
   /** The family that Facebook last led to, which shows whether a change of account worked. */
   facebookFamilyId: string | null;
   notificationInvitationClosed: boolean;
@@ -20,6 +22,7 @@ export const usePreferences = create<Preferences>()(
     (): Preferences => ({
       locale: null,
       familyCode: null,
+      sharedWithChildren: false,
       facebookFamilyId: null,
       notificationInvitationClosed: false,
     }),
@@ -42,7 +45,7 @@ export function chooseLocale(locale: Locale) {
 }
 
 export function rememberFamilyCode(familyCode: string | null) {
-  usePreferences.setState({ familyCode });
+  usePreferences.setState({ familyCode, ...(familyCode && { sharedWithChildren: true }) });
 }
 
 export function rememberFacebookFamily(facebookFamilyId: string) {

@@ -18,11 +18,11 @@ export const facebook: FacebookLogin = {
     return switches().facebook !== 'unavailable';
   },
 
-  async signIn({ anotherAccount }) {
+  async signIn({ reauthenticate }) {
     const status = switches().facebook;
     if (status) return { status: status === 'cancelled' ? status : 'failed' };
 
-    const remembered = anotherAccount ? undefined : lastToken.read();
+    const remembered = reauthenticate ? undefined : lastToken.read();
     const accessToken = remembered ?? (await choose('Choose a Facebook account', ACCOUNTS))?.token;
     if (!accessToken) return { status: 'cancelled' };
     lastToken.write(accessToken);

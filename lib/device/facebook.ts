@@ -12,7 +12,7 @@ function toResult(result: AuthSessionResult): FacebookResult {
   return { status: 'authorized', accessToken: result.authentication.accessToken };
 }
 
-async function authorize(appId: string, anotherAccount: boolean) {
+async function authorize(appId: string, reauthenticate: boolean) {
   const request = new AuthRequest({
     clientId: appId,
     // Facebook returns to an app by this address and no other.
@@ -20,16 +20,16 @@ async function authorize(appId: string, anotherAccount: boolean) {
     responseType: ResponseType.Token,
     scopes: ['public_profile', 'email'],
     usePKCE: false,
-    extraParams: anotherAccount ? { auth_type: 'reauthenticate' } : {},
+    extraParams: reauthenticate ? { auth_type: 'reauthenticate' } : {},
   });
-  return toResult(await request.promptAsync(DISCOVERY, { preferEphemeralSession: anotherAccount }));
+  return toResult(await request.promptAsync(DISCOVERY, { preferEphemeralSession: reauthenticate }));
 }
 
 export function createFacebookLogin(appId: string | undefined): FacebookLogin {
   const failed: FacebookResult = { status: 'failed' };
   return {
     available: Boolean(appId),
-    signIn: ({ anotherAccount }) =>
-      appId ? authorize(appId, anotherAccount).catch(() => failed) : Promise.resolve(failed),
+    signIn: ({ reauthenticate }) =>
+      appId ? authorize(appId, reauthenticate).catch(() => failed) : Promise.resolve(failed),
   };
 }

@@ -4,5 +4,6 @@ export type FacebookResult =
 export interface FacebookLogin {
   /** False when the build has no Facebook app id, and so offers e-mail sign-in alone. */
   available: boolean;
-  signIn: (options: { anotherAccount: boolean }) => Promise<FacebookResult>;
+  /** `reauthenticate` asks for the password even when the browser is logged in. */
+  signIn: (options: { reauthenticate: boolean }) => Promise<FacebookResult>;
 }

@@ -26,9 +26,9 @@ function browserSession() {
 }
 
 /** `reply` is what Facebook appends to the return address, with STATE for the request's state. */
-async function signIn(reply?: string, anotherAccount = false) {
+async function signIn(reply?: string, reauthenticate = false) {
   const browser = browserSession();
-  const signingIn = facebook.signIn({ anotherAccount });
+  const signingIn = facebook.signIn({ reauthenticate });
   await settle();
   expect(browser.opened.calls).toHaveLength(1);
 
@@ -75,12 +75,12 @@ test('a build with no app id does not offer Facebook', async () => {
   const unconfigured = createFacebookLogin(undefined);
 
   expect([facebook.available, unconfigured.available]).toEqual([true, false]);
-  expect(await unconfigured.signIn({ anotherAccount: false })).toEqual({ status: 'failed' });
+  expect(await unconfigured.signIn({ reauthenticate: false })).toEqual({ status: 'failed' });
 });
 
 test('a device with no browser is a failure', async () => {
   const open = Platform.OS === 'android' ? 'openBrowserAsync' : 'openAuthSessionAsync';
   nativeBrowser[open].mockReturnValueOnce(Promise.reject(new Error('No matching activity')));
 
-  expect(await facebook.signIn({ anotherAccount: false })).toEqual({ status: 'failed' });
+  expect(await facebook.signIn({ reauthenticate: false })).toEqual({ status: 'failed' });
 });

@@ -17,8 +17,10 @@ export function useFacebookSignIn() {
 
   const attempt = useAction({
     gcTime: 0,
-    mutationFn: async (options: { anotherAccount: boolean }) => {
-      const login = await facebook.signIn(options);
+    mutationFn: async ({ anotherAccount }: { anotherAccount: boolean }) => {
+      const { sharedWithChildren, facebookFamilyId } = usePreferences.getState();
+      // The browser stays logged in, which would let a child in as the parent with one tap.
+      const login = await facebook.signIn({ reauthenticate: anotherAccount || sharedWithChildren });
       if (login.status === 'cancelled') return null;
       if (login.status === 'failed')
         throw new ApiError('unavailable', { reason: 'facebook_refused' });
@@ -26,7 +28,7 @@ export function useFacebookSignIn() {
       const json = { accessToken: login.accessToken, ...defaults() };
       const { token } = await unwrap(api.auth.facebook.$post({ json }));
       const family = await unwrap(api.family.$get({}, { headers: bearer(token) }));
-      if (options.anotherAccount && family.id === usePreferences.getState().facebookFamilyId) {
+      if (anotherAccount && family.id === facebookFamilyId) {
         return { heldToken: token };
       }
       rememberFacebookFamily(family.id);

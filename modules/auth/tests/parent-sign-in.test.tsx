@@ -1,7 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { rememberFacebookFamily } from '@/state/preferences';
+import { rememberFacebookFamily, rememberFamilyCode } from '@/state/preferences';
 import { returnToApp } from '@/tests/app/as-parent';
 import { FAMILY, refusal, renderApp } from '@/tests/app/render-app';
 
@@ -105,7 +105,7 @@ test('when the same Facebook account comes back, declining it ends its token', a
   await press('Use another Facebook account');
   await press('Cancel');
 
-  expect(services.facebook.signIn).toHaveBeenCalledWith({ anotherAccount: true });
+  expect(services.facebook.signIn).toHaveBeenCalledWith({ reauthenticate: true });
   await waitFor(() =>
     expect(sent('POST /auth/signout')).toMatchObject([{ authorization: 'Bearer new-token' }])
   );
@@ -116,4 +116,16 @@ test('an unknown link offers the way back', async () => {
   const { getPathname } = await renderApp('/nowhere');
   await press('Go to the start');
   expect(getPathname()).toBe('/');
+});
+
+test.each([
+  ['a parent’s own device', [], false],
+  ['a device that children use', [FAMILY.familyCode], true],
+  ['one where a child cleared the family code', [FAMILY.familyCode, null], true],
+])('whether Facebook asks for the password on %s', async (_, codes, reauthenticate) => {
+  const { services } = await renderApp('/sign-in/parent', { replies });
+  await act(() => codes.forEach(rememberFamilyCode));
+  await press('Continue with Facebook');
+
+  await waitFor(() => expect(services.facebook.signIn).toHaveBeenCalledWith({ reauthenticate }));
 });
