@@ -21,10 +21,12 @@ export function ChildMessage({ message, reader, name, onOpenPhoto }: Props) {
   const styles = useStyles();
   const { t } = useTranslation('chat');
   const { text, judged, flagged, inputMode } = message;
+  // A phone's screen reader skips a group's name, so the text carries it too.
+  const speaker = name ?? t('you');
   const hasPhoto = Boolean(message.imageKey ?? message.photoUri);
 
   return (
-    <View role="group" aria-label={name ?? t('you')} style={styles.row}>
+    <View role="group" aria-label={speaker} style={styles.row}>
       <View style={[styles.bubble, hasPhoto && styles.withPhoto]}>
         {hasPhoto && (
           <Touchable aria-label={t('photo.open')} onPress={() => onOpenPhoto(message)}>
@@ -32,7 +34,7 @@ export function ChildMessage({ message, reader, name, onOpenPhoto }: Props) {
           </Touchable>
         )}
         {text ? (
-          <Text selectable color="onSolid" style={styles.text}>
+          <Text selectable accessibilityHint={speaker} color="onSolid" style={styles.text}>
             {text}
           </Text>
         ) : null}

@@ -33,7 +33,11 @@ export function PhotoViewer({ message, onClose }: Props) {
     >
       <View
         onAccessibilityEscape={onClose}
-        style={[styles.page, { paddingTop: insets.top, paddingBottom: insets.bottom }]}
+        style={[
+          styles.page,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+          { paddingLeft: insets.left, paddingRight: insets.right },
+        ]}
       >
         <Header
           title={t('photo.label')}

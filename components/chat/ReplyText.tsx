@@ -1,3 +1,5 @@
+import { useTranslation } from 'react-i18next';
+
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
@@ -11,12 +13,20 @@ const PHONE_NUMBER = /\d{3}/;
 
 /** A reply in paragraphs. A line of maths stands out, and so does a number to call for help. */
 export function ReplyText({ text, caring }: Props) {
+  const { t } = useTranslation('chat');
   const styles = useStyles();
   const lines = text.split('\n').filter((line) => line.trim());
   return lines.map((line, index) =>
     isFormula(line) ? (
       <View key={index} style={styles.formula}>
-        <Text selectable variant="cardTitle" color="blue" onTint center>
+        <Text
+          selectable
+          accessibilityHint={t('tutor')}
+          variant="cardTitle"
+          color="blue"
+          onTint
+          center
+        >
           {line}
         </Text>
       </View>

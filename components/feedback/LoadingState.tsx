@@ -7,8 +7,8 @@ export function LoadingState() {
   const styles = useStyles();
   const { t } = useTranslation();
   return (
-    <View style={styles.state}>
-      <ActivityIndicator size="large" color={useInk('green')} aria-label={t('loading')} />
+    <View accessible role="progressbar" aria-label={t('loading')} style={styles.state}>
+      <ActivityIndicator size="large" color={useInk('green')} aria-hidden />
     </View>
   );
 }

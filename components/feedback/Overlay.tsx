@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -14,12 +14,25 @@ type Props = {
   children: ReactNode;
 };
 
+// The second half of a double tap lands on the dimmed screen, and would close what the first opened.
+const DOUBLE_TAP_MS = 400;
+
 /** A panel over a dimmed screen, kept clear of the keyboard and the system bars. */
 export function Overlay({ visible, label, onClose, placement, children }: Props) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const reducedMotion = useReducedMotion();
   const centered = placement === 'center';
+
+  const openedAt = useRef(0);
+  useEffect(() => {
+    if (visible) openedAt.current = Date.now();
+  }, [visible]);
+
+  function closeFromOutside() {
+    if (Date.now() - openedAt.current > DOUBLE_TAP_MS) onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -43,7 +56,12 @@ export function Overlay({ visible, label, onClose, placement, children }: Props)
           >
             {children}
           </View>
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={closeFromOutside}
+            style={StyleSheet.absoluteFill}
+          />
         </View>
       </KeyboardAvoidingView>
     </Modal>

@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/Icon';
@@ -14,7 +15,8 @@ const TAB_BAR_CLEARANCE = 88;
 
 export function ToastHost() {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + TAB_BAR_CLEARANCE;
+  const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
+  const bottom = Math.max(useSafeAreaInsets().bottom, keyboard) + TAB_BAR_CLEARANCE;
   const { toast } = useToast();
   useAnnouncement(toast?.message);
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { Text } from '@/components/Text';
 import { makeStyles } from '@/lib/theme';
@@ -18,6 +18,13 @@ type Props = {
 export function Stepper({ label, hint, value, min, max, onChange }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
+
+  function change(next: number) {
+    onChange(next);
+    // VoiceOver has no live regions.
+    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(String(next));
+  }
+
   return (
     <View role="group" aria-label={label} style={styles.field}>
       <View style={styles.row}>
@@ -30,7 +37,7 @@ export function Stepper({ label, hint, value, min, max, onChange }: Props) {
           variant="soft"
           tone="green"
           disabled={value <= min}
-          onPress={() => onChange(value - 1)}
+          onPress={() => change(value - 1)}
         />
         <Text variant="header" center aria-live="polite" style={styles.value}>
           {value}
@@ -41,7 +48,7 @@ export function Stepper({ label, hint, value, min, max, onChange }: Props) {
           variant="soft"
           tone="green"
           disabled={value >= max}
-          onPress={() => onChange(value + 1)}
+          onPress={() => change(value + 1)}
         />
       </View>
       {hint ? (

@@ -33,6 +33,8 @@ export function TextField({ label, hint, error, icon, style, ...input }: TextFie
           aria-label={label}
           aria-invalid={Boolean(error)}
           aria-describedby={note ? noteId : undefined}
+          // Phones ignore the two above.
+          accessibilityHint={note}
           placeholderTextColor={colors.muted}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={2}

@@ -8,7 +8,7 @@ import { makeStyles, useTheme, type Gradient } from '@/lib/theme';
 
 import { Column, type ColumnWidth } from './Column';
 import { LightStatusBar } from './LightStatusBar';
-import { InDetailPane, ScreenLook } from './screen-context';
+import { InDetailPane, ScreenLook, TabBarEdge } from './screen-context';
 import { Scroller } from './Scroller';
 
 type Props = {
@@ -38,7 +38,8 @@ export function Screen({
 }: Props) {
   const styles = useStyles();
   const { colors, gradients } = useTheme();
-  const insets = useSafeAreaInsets();
+  const barEdge = use(TabBarEdge);
+  const insets = { ...useSafeAreaInsets(), ...(barEdge && { [barEdge]: 0 }) };
   const [footerHeight, setFooterHeight] = useState(0);
 
   const barColor = hero ? gradients[gradient][0] : header ? colors.card : colors.page;

@@ -12,3 +12,6 @@ export const ScreenLook = createContext<{ gradient: Gradient; width: ColumnWidth
 
 /** True beside a list, whose screen already shows the offline banner. */
 export const InDetailPane = createContext(false);
+
+/** The edge that the tab bar already keeps clear. It doesn't for a sheet, which covers the bar. */
+export const TabBarEdge = createContext<'bottom' | 'left' | null>(null);

@@ -1,8 +1,9 @@
 import { Tabs } from 'expo-router/js-tabs';
 import { useTranslation } from 'react-i18next';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/Icon';
+import { TabBarEdge } from '@/components/layout/screen-context';
 import { useIsTablet } from '@/lib/theme';
 import { useAlerts } from '@/modules/transcripts/data/useAlerts';
 
@@ -19,6 +20,7 @@ const tab = (title: string, icon: IconName) => ({
 export function DashboardTabs() {
   const { t } = useTranslation('dashboard');
   const rail = useIsTablet();
+  const edge = rail ? 'left' : 'bottom';
   const insets = useSafeAreaInsets();
   const count = useAlerts().data?.length ?? 0;
   const alertBadge = count > 0 && {
@@ -27,11 +29,10 @@ export function DashboardTabs() {
   };
 
   return (
-    // The bar keeps its own edge clear, so the screens must not do it again.
-    <SafeAreaInsetsContext value={{ ...insets, [rail ? 'left' : 'bottom']: 0 }}>
+    <TabBarEdge value={edge}>
       <Tabs
         backBehavior="history"
-        screenOptions={{ headerShown: false, tabBarPosition: rail ? 'left' : 'bottom' }}
+        screenOptions={{ headerShown: false, tabBarPosition: edge }}
         screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         tabBar={(props) => <TabBar {...props} insets={insets} rail={rail} />}
       >
@@ -40,6 +41,6 @@ export function DashboardTabs() {
         <Tabs.Screen name="summary" options={tab(t('summary'), 'pie-chart')} />
         <Tabs.Screen name="settings" options={tab(t('settings'), 'settings')} />
       </Tabs>
-    </SafeAreaInsetsContext>
+    </TabBarEdge>
   );
 }

@@ -161,3 +161,17 @@ test('on Ukrainian screens, a French chat is read and prompted in French', async
   expect(screen.getByRole('button', { name: 'Je ne sais pas' })).toBeOnTheScreen();
   expect(screen.getByText('через 2 спроби')).toBeOnTheScreen();
 });
+
+test('a refusal that arrives under an open sheet opens no second modal', async () => {
+  const answer = Promise.withResolvers();
+  await openAsChild('/child/chat/one', {
+    'POST /sessions/one/messages': () => answer.promise.then(refusal('sessions_used_up')),
+  });
+  await type('Your message', 'The second one');
+  await press('Send');
+  await press('Add a photo');
+  await act(() => answer.resolve());
+
+  await screen.findByText(/Ask a parent to unlock more sessions/);
+  expect(screen.root.queryAll((node) => node.type === 'Modal')).toHaveLength(1);
+});

@@ -44,12 +44,10 @@ export function TutorChat({ chat }: Props) {
     if (thinking) return <Thinking />;
     if (!online) return undefined;
     if (reveal.error) {
-      return <SendFailure error={reveal.error} onDismiss={reveal.reset} onRetry={showAnswer} />;
+      return <SendFailure error={reveal.error} onRetry={showAnswer} />;
     }
     if (!sender.error) return undefined;
-    return (
-      <SendFailure error={sender.error} onDismiss={sender.dismissError} onRetry={sender.send} />
-    );
+    return <SendFailure error={sender.error} onRetry={sender.send} />;
   }
 
   const send = { onPress: sender.send, waiting: thinking };
