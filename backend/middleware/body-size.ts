@@ -16,11 +16,12 @@ function throwUnread(error: unknown): never {
 
 function limitTo(maxSize: number, refusal: () => ApiError): MiddlewareHandler {
   const limit = bodyLimit({ maxSize, onError: () => Promise.reject(refusal()) });
-  // Hono's limit turns every request into a web stream, which is slow and needless for most.
-  return (c, next) =>
-    c.req.method === 'GET' || Number(c.req.header('Content-Length')) <= maxSize
-      ? next()
-      : limit(c, next).catch(throwUnread);
+  // Hono's limit turns the body into a web stream. That is slow, and keeps the server from skipping
+  // a refused body, so that it would drop the connection under the client's next request.
+  return (c, next) => {
+    if (c.req.header('Transfer-Encoding')) return limit(c, next).catch(throwUnread);
+    return Number(c.req.header('Content-Length')) > maxSize ? Promise.reject(refusal()) : next();
+  };
 }
 
 const jsonLimit = limitTo(

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { request } from 'node:http';
+import { Agent, request } from 'node:http';
 import { json } from 'node:stream/consumers';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { HOUR } from '../../backend/clock.ts';
@@ -34,6 +34,15 @@ async function refusalOf(sending) {
 test.each(BODIES)('$path refuses a body that is announced too large, unread', async (body) => {
   const sending = await begin(body, { 'Content-Length': body.limit + 1 });
   expect(await refusalOf(sending)).toEqual([413, 'too_large']);
+});
+
+test('a refused body leaves its connection fit for the next request', async () => {
+  const agent = new Agent({ keepAlive: true, maxSockets: 1 });
+  onTestFinished(() => agent.destroy());
+  const post = (body) =>
+    request(`${backend.url}/child/lookup`, { method: 'POST', agent }).end(body);
+  expect(await refusalOf(post(Buffer.alloc(500_000)))).toEqual([413, 'too_large']);
+  expect(await refusalOf(post('{}'))).toEqual([400, 'invalid_input']);
 });
 
 test.each(BODIES)('$path refuses an endless body as it passes the limit', async (body) => {
