@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { emailSchema } from '../../schemas/auth.ts';
 import { SECOND, type Clock } from '../clock.ts';
 import { ApiError } from '../errors.ts';
+import { callService } from './service-call.ts';
+import { addressSetting } from './service-settings.ts';
 
 export type FacebookUser = { id: string; name: string; email: string | null };
 
@@ -12,9 +14,7 @@ export type Facebook = { identify(accessToken: string): Promise<FacebookUser | u
 export const facebookSettingsSchema = z.object({
   FACEBOOK_APP_ID: z.string('the number of the Facebook app').regex(/^\d+$/),
   FACEBOOK_APP_SECRET: z.string('the secret of the Facebook app'),
-  FACEBOOK_GRAPH_URL: z
-    .url({ protocol: /^https?$/, error: 'an address like https://graph.facebook.com' })
-    .default('https://graph.facebook.com'),
+  FACEBOOK_GRAPH_URL: addressSetting('https://graph.facebook.com'),
   FACEBOOK_GRAPH_VERSION: z
     .string('a version like v26.0')
     .regex(/^v\d+\.\d+$/)
@@ -48,13 +48,13 @@ export function createFacebookGraph(
   clock: Clock
 ): Facebook {
   const { FACEBOOK_APP_ID: appId, FACEBOOK_APP_SECRET: appSecret } = settings;
-  const base = `${settings.FACEBOOK_GRAPH_URL.replace(/\/$/, '')}/${settings.FACEBOOK_GRAPH_VERSION}`;
+  const base = `${settings.FACEBOOK_GRAPH_URL}/${settings.FACEBOOK_GRAPH_VERSION}`;
 
   async function ask<Reply>(path: string, query: Record<string, string>, schema: z.ZodType<Reply>) {
     // The address holds both secrets, so no error that might quote it is passed on.
-    const response = await fetch(`${base}/${path}?${new URLSearchParams(query).toString()}`, {
-      signal: AbortSignal.timeout(10 * SECOND),
-    }).catch(() => undefined);
+    const response = await callService(
+      `${base}/${path}?${new URLSearchParams(query).toString()}`
+    ).catch(() => undefined);
     const body = await response?.json().catch(() => undefined);
     const reply = schema.safeParse(body);
     if (reply.success) return reply.data;

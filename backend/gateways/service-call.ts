@@ -2,7 +2,7 @@ import { after, SECOND, type Clock } from '../clock.ts';
 
 export const CALL_TIMEOUT = 10 * SECOND;
 
-export const callService = (url: string, init: RequestInit) =>
+export const callService = (url: string, init?: RequestInit) =>
   fetch(url, { ...init, redirect: 'error', signal: AbortSignal.timeout(CALL_TIMEOUT) });
 
 export const unexpectedAnswer = (service: string, status: number) =>

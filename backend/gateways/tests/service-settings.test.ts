@@ -2,6 +2,8 @@ import { generateKeyPairSync } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createAppleKey, keyFile, toPem } from '../../../tests/server/vendors/keys.ts';
 import { systemClock } from '../../clock.ts';
+import { parseOptionalSettings } from '../../settings.ts';
+import { facebookSettingsSchema } from '../facebook.ts';
 import { createPushChannels } from '../push/index.ts';
 import { createStores } from '../stores/index.ts';
 
@@ -13,6 +15,7 @@ const cutOffAccount = keyFile(
 const apns = { APNS_BUNDLE_ID: 'a', APNS_TEAM_ID: 'b', APNS_KEY_ID: 'c', APNS_KEY_FILE: appleKey };
 
 const start = (environment) => ({
+  facebook: parseOptionalSettings(facebookSettingsSchema, environment),
   stores: createStores(environment, systemClock),
   push: createPushChannels(environment, systemClock),
 });
@@ -39,6 +42,15 @@ test.each([
     'an address without TLS',
     { ...apns, APNS_URL: 'http://push.askling.test' },
     'APNS_URL to an address like https://api.push.apple.com',
+  ],
+  [
+    'Facebook’s secret sent without TLS',
+    {
+      FACEBOOK_APP_ID: '1',
+      FACEBOOK_APP_SECRET: 'a',
+      FACEBOOK_GRAPH_URL: 'http://graph.askling.test',
+    },
+    'FACEBOOK_GRAPH_URL to an address like https://graph.facebook.com',
   ],
 ])('%s stops the start with one line', (_, environment, wish) => {
   expect(() => start(environment)).toThrow(`Set ${wish}. See .env.example.`);
