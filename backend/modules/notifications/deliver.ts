@@ -1,11 +1,12 @@
 import { notificationTargetSchema } from '../../../schemas/notifications.ts';
 import { after, SECOND } from '../../clock.ts';
 import type { Deps } from '../../deps.ts';
+import type { Push } from '../../gateways/push/channel.ts';
 import { backOff, forDueRows, type Claim } from '../../jobs/due-rows.ts';
 import { compose, findRecipient, type Recipient } from './compose.ts';
 import { BY_MAIL, pushToDevices, recordAnswer } from './push-to-devices.ts';
 import { endOfQuietHours } from './quiet-hours.ts';
-import { WORDING, type Words } from './wording.ts';
+import { WORDING } from './wording.ts';
 
 type Notification = Claim & { familyId: string; target: string; createdAt: Date };
 
@@ -14,10 +15,12 @@ const MAX_TRIES = 30;
 /** Rather than wait longer than this for another try at a phone, we send a mail. */
 const PATIENCE = 30 * SECOND;
 
-async function tryMail({ mailer, log }: Deps, to: Recipient & { email: string }, words: Words) {
-  const text = [words.title, words.body, WORDING[to.locale].mailFooter].join('\n\n');
+async function tryMail({ mailer, log }: Deps, to: Recipient & { email: string }, push: Push) {
+  const { mailFooter, safetyMailFooter } = WORDING[to.locale];
+  const footer = push.target.kind === 'safety' ? safetyMailFooter : mailFooter;
+  const text = [push.title, push.body, footer].join('\n\n');
   try {
-    await mailer.send({ to: to.email, subject: words.title, text });
+    await mailer.send({ to: to.email, subject: push.title, text });
     return true;
   } catch (err) {
     log.warn({ err }, 'notification not mailed');
@@ -47,7 +50,7 @@ async function deliver(deps: Deps, notification: Notification) {
   const isPushEnough = !goesBothWays && (isReached || (nextPush && wait <= PATIENCE));
   if (isPushEnough || wasMailed || !email) return nextPush;
 
-  if (!(await tryMail(deps, { ...recipient, email }, words))) return nextTry;
+  if (!(await tryMail(deps, { ...recipient, email }, push))) return nextTry;
   await recordAnswer(deps, id, BY_MAIL, true);
   return goesBothWays ? nextPush : undefined;
 }

@@ -10,6 +10,7 @@ type Wording = {
   trialLow(sessionsLeft: number): Words;
   trialOver: Words;
   mailFooter: string;
+  safetyMailFooter: string;
 };
 
 const english = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;
@@ -49,6 +50,7 @@ const en: Wording = {
   },
   mailFooter:
     'You got this by e-mail because Askling couldn’t reach your phone. You can manage notifications in the app’s Settings.',
+  safetyMailFooter: 'Askling always sends a safety alert by e-mail too, whatever your settings.',
 };
 
 // A name stays in the nominative and takes no past-tense verb: both would need the child's gender.
@@ -81,6 +83,8 @@ const uk: Wording = {
   },
   mailFooter:
     'Ви отримали цей лист, бо Askling не вдалося надіслати сповіщення на ваш телефон. Керувати сповіщеннями можна в налаштуваннях застосунку.',
+  safetyMailFooter:
+    'Сповіщення про безпеку Askling завжди надсилає й поштою, незалежно від ваших налаштувань.',
 };
 
 export const WORDING: Record<Locale, Wording> = { en, uk };

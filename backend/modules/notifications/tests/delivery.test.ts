@@ -96,6 +96,9 @@ test('a safety alert is mailed even when the phone takes it, since that may be m
   await confide(child);
   await deliverAfter(0, HOUR);
   expect([apns.sentTo(token).length, mail().length]).toEqual([1, 1]);
+  expect(mail()[0].text).toMatch(
+    /always sends a safety alert by e-mail too, whatever your settings\.$/
+  );
 });
 
 test('a mail that fails is sent later', async () => {
