@@ -16,10 +16,15 @@ export const connectionOptions = (url: string): ConnectionOptions => ({
 
 /** Turns a database's refusal into the line that tells a person what to do. */
 export function explainRefusal(error: unknown, url: string) {
-  const { code = 'no answer' } = error as NodeJS.ErrnoException;
+  const { code = 'no answer', message } = error as NodeJS.ErrnoException;
   const { host, username } = new URL(url);
   if (code === 'ER_BAD_DB_ERROR') {
     return new StartupError(`Create the database first: CREATE DATABASE \`${databaseName(url)}\`;`);
+  }
+  if (/SSL/.test(code + message)) {
+    return new StartupError(
+      `No trusted TLS with MySQL at ${host}. End DATABASE_URL in ?ssl={"verifyIdentity":true}, use the host name on its certificate, and give a private authority in NODE_EXTRA_CA_CERTS.`
+    );
   }
   // MySQL answers an unknown user with a sign-in method picked at random, even one that it lacks.
   if (/ACCESS_DENIED|PLUGIN|AUTH|HOST_NOT_PRIVILEGED/.test(code)) {

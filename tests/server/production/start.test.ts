@@ -118,6 +118,14 @@ test('a database that can’t be reached is named, without its password', async 
   expect(line).not.toContain('hunter2');
 });
 
+test.each(['{"verifyIdentity":true}', 'true'])(
+  'TLS that fails with ssl=%s is named',
+  async (ssl) => {
+    const line = await refusal({ DATABASE_URL: databaseAt({ search: `ssl=${ssl}` }) });
+    expect(line).toMatch(/^No trusted TLS with MySQL/);
+  }
+);
+
 test('the SQL printed for a missing database makes it', async () => {
   const settings = { DATABASE_URL: unusedDatabase() };
   await sql((await refusal(settings)).match(/CREATE .*;/)[0]);
