@@ -8,18 +8,18 @@ import { errorReply } from './middleware/error-reply.ts';
 import { noStore } from './middleware/no-store.ts';
 import { requestLog } from './middleware/request-log.ts';
 import { authRoutes } from './modules/auth/routes.ts';
+import { billingRoutes } from './modules/billing/routes.ts';
 import { childrenRoutes } from './modules/children/routes.ts';
 import { familyRoutes } from './modules/family/routes.ts';
 import { legalRoutes } from './modules/legal/routes.ts';
 import { mediaRoutes } from './modules/media/routes.ts';
+import { deviceRoutes } from './modules/notifications/routes.ts';
 import { sessionRoutes } from './modules/sessions/routes.ts';
 import { subjectRoutes } from './modules/subjects/routes.ts';
 import { summaryRoutes } from './modules/summary/routes.ts';
 import { supportRoutes } from './modules/support/routes.ts';
 import { transcriptRoutes } from './modules/transcripts/routes.ts';
 import { tutorRoutes } from './modules/tutor/routes.ts';
-import { billingRoutes } from './modules/billing/routes.ts';
-import { deviceRoutes } from './modules/notifications/routes.ts';
 
 export const createApp = (deps: Deps) =>
   new Hono()

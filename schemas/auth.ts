@@ -9,14 +9,14 @@ const SEPARATORS = /[\s\p{Pd}\p{Cf}]/gu;
 const CYRILLIC_LOOKALIKES = 'АВСЕНКМРТХУ';
 const LATIN_TWINS = 'ABCEHKMPTXY';
 
-export function normalizeFamilyCode(typed: string) {
+function normalizeFamilyCode(typed: string) {
   return typed
     .toUpperCase()
     .replace(SEPARATORS, '')
     .replace(/./g, (letter) => LATIN_TWINS[CYRILLIC_LOOKALIKES.indexOf(letter)] ?? letter);
 }
 
-export const familyCodeSchema = z
+const familyCodeSchema = z
   .string(reason('required'))
   .overwrite(normalizeFamilyCode)
   .regex(new RegExp(`^[A-Z0-9]{${FAMILY_CODE_LENGTH}}$`), reason('family_code_format'));
@@ -33,7 +33,7 @@ export const emailSchema = z
   .max(254, reason('email_format'))
   .pipe(z.email(reason('email_format')));
 
-export const emailCodeSchema = z
+const emailCodeSchema = z
   .string(reason('code_format'))
   .overwrite((typed) => typed.replace(SEPARATORS, ''))
   .regex(new RegExp(`^\\d{${EMAIL_CODE_LENGTH}}$`), reason('code_format'));

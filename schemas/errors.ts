@@ -62,7 +62,7 @@ export type Reason = (typeof REASONS)[number];
 /** Lets the compiler check a reason where zod would take any string. */
 export const reason = (key: Reason) => key;
 
-export const errorDetailsSchema = z.object({
+const errorDetailsSchema = z.object({
   reason: z.enum(REASONS).optional(),
   field: z.string().optional(),
   retryAfterSeconds: z.int().optional(),

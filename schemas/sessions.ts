@@ -51,7 +51,7 @@ export const sessionSchema = z.object({
 });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const solutionSchema = z.object({ steps: z.array(z.string()), answer: z.string() });
+const solutionSchema = z.object({ steps: z.array(z.string()), answer: z.string() });
 export type Solution = z.infer<typeof solutionSchema>;
 
 export const messageSchema = z.object({

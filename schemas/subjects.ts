@@ -3,7 +3,7 @@ import { idSchema, requiredText } from './fields.ts';
 import type { Locale } from './languages.ts';
 import { MAX_SUBJECT_LENGTH } from './limits.ts';
 
-export const SUBJECT_KEYS = [
+const SUBJECT_KEYS = [
   'mathematics',
   'english',
   'biology',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './fields.ts';
-import { messageSchema, sessionSchema } from './sessions.ts';
+import { sessionSchema, type Message } from './sessions.ts';
 import { subjectLabelSchema } from './subjects.ts';
 
 // `?childId=` means the same as no filter.
@@ -27,17 +27,9 @@ export const sessionDetailsSchema = sessionSchema.extend({
 });
 export type SessionDetails = z.infer<typeof sessionDetailsSchema>;
 
-export const sessionPageSchema = z.object({
-  sessions: z.array(sessionDetailsSchema),
-  nextCursor: z.string().nullable(),
-});
-export type SessionPage = z.infer<typeof sessionPageSchema>;
+export type SessionPage = { sessions: SessionDetails[]; nextCursor: string | null };
 
-export const transcriptSchema = z.object({
-  session: sessionDetailsSchema,
-  messages: z.array(messageSchema),
-});
-export type Transcript = z.infer<typeof transcriptSchema>;
+export type Transcript = { session: SessionDetails; messages: Message[] };
 
 /** A safety alert that the parent has not opened yet. */
 export const alertSchema = z.object({

@@ -1,6 +1,6 @@
 import type { Clock } from '../../backend/clock.ts';
 
-export type MovableClock = Clock & { advance(ms: number): void; set(instant: string | Date): void };
+type MovableClock = Clock & { advance(ms: number): void; set(instant: string | Date): void };
 
 /** Ticks like the real clock, from wherever it was moved to. */
 export function createMovableClock(): MovableClock {

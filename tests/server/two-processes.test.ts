@@ -1,5 +1,6 @@
 import { expect, test, vi } from 'vitest';
 import { addPhone, solve } from '../../backend/modules/notifications/tests/household.ts';
+import { times } from './support/at-once.ts';
 import { clusterForTest } from './support/cluster.ts';
 import {
   addChild,
@@ -10,9 +11,6 @@ import {
   signInParent,
   startSession,
 } from './support/index.ts';
-
-const times = (count, make) =>
-  Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 
 test('of six children racing for the last free session, one gets it', async () => {
   const cluster = await clusterForTest('2027-01-12T12:00Z');

@@ -9,7 +9,11 @@ import { spend, type RateLimit } from '../limits/rate-limit.ts';
 import { statusAt } from './access.ts';
 import { grant, refusal } from './purchases.ts';
 
-const RECEIPT_CHECKS: RateLimit = { name: 'receipt checks', max: 30, windowMs: 10 * MINUTE };
+const RECEIPT_CHECKS: RateLimit = {
+  name: 'receipt checks a family in ten minutes',
+  max: 30,
+  windowMs: 10 * MINUTE,
+};
 
 async function findActiveSubscription({ stores, clock }: Deps, { platform, receipt }: Receipt) {
   const store = stores[platform];
@@ -30,7 +34,7 @@ async function findActiveSubscription({ stores, clock }: Deps, { platform, recei
 export const billingRoutes = (deps: Deps) =>
   new Hono().post('/billing/verify', parentOnly(deps), valid('json', receiptSchema), async (c) => {
     const receipt = c.req.valid('json');
-    const buyer = { familyId: c.get('familyId'), platform: receipt.platform };
+    const buyer = { familyId: c.var.familyId, platform: receipt.platform };
     await spend(deps, RECEIPT_CHECKS, buyer.familyId);
     const subscription = await findActiveSubscription(deps, receipt);
     const plan = await deps.db.transaction((tx) =>

@@ -18,11 +18,11 @@ export async function recordConsent(sql: Sql, familyId: string, now: Date) {
   );
 }
 
-export async function assertConsent(sql: Sql, familyId: string) {
+export const consentNeeded = () => new ApiError('consent_needed', 'A parent has to agree first.');
+
+export async function requireConsent(sql: Sql, familyId: string) {
   const family = await sql.one<Consent>('SELECT consentVersion FROM families WHERE id = ?', [
     familyId,
   ]);
-  if (!family || !hasConsented(family)) {
-    throw new ApiError('consent_needed', 'A parent has to agree first.');
-  }
+  if (!family || !hasConsented(family)) throw consentNeeded();
 }

@@ -1,7 +1,7 @@
 import { Hono } from 'hono';
 import type { Deps } from '../../deps.ts';
 import { childOnly, parentOrChild } from '../../middleware/signed-in.ts';
-import { assertConsent } from '../family/consent.ts';
+import { requireConsent } from '../family/consent.ts';
 import { cleanPhoto } from './clean-photo.ts';
 import { readPhoto, storePhoto } from './photos.ts';
 import { receiveUpload } from './receive-upload.ts';
@@ -10,7 +10,7 @@ import { uploadLimits } from './upload-limits.ts';
 export const mediaRoutes = (deps: Deps) =>
   new Hono()
     .post('/media', childOnly(deps), uploadLimits(deps), receiveUpload, async (c) => {
-      await assertConsent(deps.db, c.var.familyId);
+      await requireConsent(deps.db, c.var.familyId);
       const jpeg = await cleanPhoto(c.var.upload);
       return c.json({ imageKey: await storePhoto(deps, c.var.childId, jpeg) }, 201);
     })

@@ -8,16 +8,13 @@ export const deviceRoutes = (deps: Deps) =>
   new Hono()
     .put('/devices', parentOnly(deps), valid('json', deviceSchema), async (c) => {
       const { platform, token } = c.req.valid('json');
-      // REPLACE drops both this sign-in's last token and this token's last owner. Two at once can
-      // deadlock, and a transaction is tried again.
-      await deps.db.transaction((tx) =>
-        tx.run('REPLACE INTO devices (signInHash, platform, token) VALUES (?)', [
-          [c.get('tokenHash'), platform, token],
-        ])
-      );
+      // REPLACE drops both this sign-in's last token and this token's last owner.
+      await deps.db.run('REPLACE INTO devices (signInHash, platform, token) VALUES (?)', [
+        [c.var.tokenHash, platform, token],
+      ]);
       return c.json({});
     })
     .delete('/devices', parentOnly(deps), async (c) => {
-      await deps.db.run('DELETE FROM devices WHERE signInHash = ?', [c.get('tokenHash')]);
+      await deps.db.run('DELETE FROM devices WHERE signInHash = ?', [c.var.tokenHash]);
       return c.json({});
     });

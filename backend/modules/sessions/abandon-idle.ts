@@ -7,7 +7,7 @@ const IDLE_AFTER = 30 * MINUTE;
 const IDLE = `s.status = 'active' AND s.lastActivityAt <= ?
   AND (s.leaseExpiresAt IS NULL OR s.leaseExpiresAt <= ?)`;
 
-export async function abandonIdleSessions({ db, clock }: Deps) {
+export async function abandonIdleSessions({ db, clock }: Deps, stopping?: AbortSignal) {
   const now = clock.now();
   const idleAt = [before(now, IDLE_AFTER), now];
   const candidates = await db.all<Pick<SessionRow, 'id' | 'childId'>>(
@@ -16,6 +16,7 @@ export async function abandonIdleSessions({ db, clock }: Deps) {
   );
 
   for (const { id, childId } of candidates) {
+    if (stopping?.aborted) return;
     await db.transaction(async (tx) => {
       // Whoever holds the child is at work on their sessions; the next run looks again.
       const isFree = await tx.one('SELECT id FROM children WHERE id = ? FOR UPDATE SKIP LOCKED', [

@@ -1,7 +1,7 @@
 import type { Sql } from '../../db/database.ts';
-import { ApiError, notFound } from '../../errors.ts';
+import { notFound } from '../../errors.ts';
 import { mayStartSession, sessionsUsedUp, type Plan } from '../billing/access.ts';
-import { hasConsented } from '../family/consent.ts';
+import { consentNeeded, hasConsented } from '../family/consent.ts';
 
 /** The signed-in child. */
 export type Pupil = { childId: string; familyId: string };
@@ -13,7 +13,7 @@ export const STANDING_COLUMNS =
 
 /** A chat whose question is fixed may finish after the trial or the subscription has ended. */
 export function requireStanding(standing: Standing, now: Date, { isNewQuestion = true } = {}) {
-  if (!hasConsented(standing)) throw new ApiError('consent_needed', 'A parent has to agree first.');
+  if (!hasConsented(standing)) throw consentNeeded();
   if (isNewQuestion && !mayStartSession(standing, now)) throw sessionsUsedUp();
 }
 

@@ -15,7 +15,7 @@ const fold = (name: string) =>
 const namesOf = ({ key, name }: Subject) =>
   key ? LOCALES.map((locale) => SUBJECT_NAMES[locale][key]) : [name];
 
-export function assertNameIsFree(name: string, others: Subject[]) {
+export function requireFreeName(name: string, others: Subject[]) {
   if (!others.flatMap(namesOf).map(fold).includes(fold(name))) return;
   throw new ApiError('invalid_input', 'The family already has a subject of this name.', {
     field: 'name',
@@ -23,21 +23,21 @@ export function assertNameIsFree(name: string, others: Subject[]) {
   });
 }
 
-export function assertRoomForOneMore(subjects: Subject[]) {
+export function requireRoomForOneMore(subjects: Subject[]) {
   if (subjects.filter(({ builtIn }) => !builtIn).length < MAX_CUSTOM_SUBJECTS) return;
   throw new ApiError('invalid_input', `A family adds at most ${MAX_CUSTOM_SUBJECTS} subjects.`, {
     reason: 'too_many_subjects',
   });
 }
 
-export function assertCustom(subject: Subject) {
+export function requireCustom(subject: Subject) {
   if (!subject.builtIn) return;
   throw new ApiError('invalid_input', 'A built-in subject can only be hidden.', {
     reason: 'subject_built_in',
   });
 }
 
-export function assertOneStaysVisible(others: Subject[]) {
+export function requireOneVisible(others: Subject[]) {
   if (others.some(({ hidden }) => !hidden)) return;
   throw new ApiError('invalid_input', 'One subject must stay visible.', {
     reason: 'last_visible_subject',

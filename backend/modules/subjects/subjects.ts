@@ -4,10 +4,10 @@ import type { Sql } from '../../db/database.ts';
 import { notFound } from '../../errors.ts';
 import { lockFamily } from '../family/families.ts';
 import {
-  assertCustom,
-  assertNameIsFree,
-  assertOneStaysVisible,
-  assertRoomForOneMore,
+  requireCustom,
+  requireFreeName,
+  requireOneVisible,
+  requireRoomForOneMore,
 } from './rules.ts';
 
 /** The built-in subjects, then the family's own in the order in which they were added. */
@@ -42,8 +42,8 @@ const setHidden = (tx: Sql, familyId: string, subjectId: string, hidden: boolean
 export async function addSubject(tx: Sql, familyId: string, name: string): Promise<string> {
   await lockFamily(tx, familyId);
   const subjects = await listSubjects(tx, familyId);
-  assertRoomForOneMore(subjects);
-  assertNameIsFree(name, subjects);
+  requireRoomForOneMore(subjects);
+  requireFreeName(name, subjects);
   const id = randomUUID();
   await tx.run('INSERT INTO subjects (id, familyId, name) VALUES (?)', [[id, familyId, name]]);
   return id;
@@ -57,19 +57,19 @@ export async function changeSubject(
 ) {
   const { subject, others } = await lockSubject(tx, familyId, subjectId);
   if (name !== undefined) {
-    assertCustom(subject);
-    assertNameIsFree(name, others);
+    requireCustom(subject);
+    requireFreeName(name, others);
     await tx.run('UPDATE subjects SET name = ? WHERE id = ?', [name, subjectId]);
   }
-  if (hidden) assertOneStaysVisible(others);
+  if (hidden) requireOneVisible(others);
   if (hidden !== undefined) await setHidden(tx, familyId, subjectId, hidden);
 }
 
 /** A subject that has sessions, or a first question on its way to the tutor, is only hidden. */
 export async function removeSubject(tx: Sql, familyId: string, subjectId: string, now: Date) {
   const { subject, others } = await lockSubject(tx, familyId, subjectId);
-  assertCustom(subject);
-  assertOneStaysVisible(others);
+  requireCustom(subject);
+  requireOneVisible(others);
   const inUse = await tx.one(
     'SELECT 1 FROM sessions WHERE subjectId = ? AND (question IS NOT NULL OR leaseExpiresAt > ?) LIMIT 1',
     [subjectId, now]

@@ -2,6 +2,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { systemClock } from '../../../backend/clock.ts';
 import { openDatabase } from '../../../backend/db/database.ts';
 import { abandonIdleSessions } from '../../../backend/modules/sessions/abandon-idle.ts';
+import { times } from '../support/at-once.ts';
 import { chatOn, deploymentForFile, EQUATION, message, teacher } from '../support/deployment.ts';
 import { ok } from '../support/index.ts';
 
@@ -11,9 +12,6 @@ const [one, other] = await Promise.all([deployment.start(), deployment.start()])
 
 const TWO_WRONG = [EQUATION, 'x = 5', 'x = 6'];
 const ROUNDS = 6;
-
-const times = (count, make) =>
-  Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 
 describe('twenty copies at once, over two processes', () => {
   /** The model answers only once both processes have asked, so their commits meet. */

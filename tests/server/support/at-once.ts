@@ -1,6 +1,9 @@
+export const times = (count, make) =>
+  Promise.all(Array.from({ length: count }, (_, index) => make(index)));
+
 /** Makes the calls together, and counts the replies by their reason or error code, or as `ok`. */
-export async function atOnce(times, call) {
-  const replies = await Promise.all(Array.from({ length: times }, (_, index) => call(index)));
+export async function atOnce(count, call) {
+  const replies = await times(count, call);
   const counts = {};
   for (const { code, body } of replies) {
     const result = body.error?.reason ?? code ?? 'ok';

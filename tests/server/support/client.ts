@@ -34,3 +34,5 @@ export async function ok(call) {
   if (status >= 300) throw new Error(`Expected success, got ${status} ${JSON.stringify(body)}`);
   return body;
 }
+
+export const reasonOf = async (call) => (await call).body.error?.reason;

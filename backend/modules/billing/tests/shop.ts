@@ -6,8 +6,6 @@ import { createStores } from '../../../gateways/stores/index.ts';
 
 export const verify = (parent, { receipt }) => parent.post('/billing/verify', receipt);
 
-export const reasonOf = async (call) => (await call).body.error?.reason;
-
 export const statusOf = async (parent) => (await ok(parent.get('/family'))).subscriptionStatus;
 
 export const expiryOf = async (parent) =>

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
-import { addChild, ok, signInParent } from '../../../../tests/server/support/index.ts';
+import { addChild, ok, signInParent, reasonOf } from '../../../../tests/server/support/index.ts';
 import { appleReceipt } from '../../../../tests/server/vendors/app-store.ts';
 import { before, DAY } from '../../../clock.ts';
-import { expiryOf, reasonOf, shopForFile, statusOf, verify } from './shop.ts';
+import { expiryOf, shopForFile, statusOf, verify } from './shop.ts';
 
 const { backend, apple, google, subscribe } = await shopForFile();
 

@@ -6,6 +6,7 @@ import {
   backendForFile,
   createFamily,
   ok,
+  reasonOf,
   signInParent,
   startSession,
 } from '../../../../tests/server/support/index.ts';
@@ -15,7 +16,6 @@ const subjectsOf = async (client) => (await ok(client.get('/subjects'))).subject
 const namesOf = async (client) => (await subjectsOf(client)).map(({ name }) => name);
 const add = async (parent, name) => (await ok(parent.post('/subjects', { name }))).id;
 const hide = (parent, id, hidden = true) => parent.patch(`/subjects/${id}`, { hidden });
-const reasonOf = async (call) => (await call).body.error?.reason;
 
 const BUILT_IN = Object.values(SUBJECT_NAMES.en);
 const builtInExcept = (name) => BUILT_IN.filter((other) => other !== name);
