@@ -2,9 +2,9 @@ import type { AnswerKey } from '../key/answer-key.ts';
 import { expectationOf } from '../key/expectation.ts';
 import { fold } from '../languages/fold.ts';
 import { MAX_CLAIM_LENGTH } from '../limits.ts';
-import { read } from '../notation/read.ts';
+import { read, type Reading } from '../notation/read.ts';
 import { resultsOf } from '../notation/statements.ts';
-import type { Token } from '../notation/token.ts';
+import { isSpelt, type Token } from '../notation/token.ts';
 import { contentOf, holdsWord, mentions } from '../notation/words.ts';
 import { checkAnswer } from './check-answer.ts';
 import { isOptionLetter } from './choices.ts';
@@ -22,33 +22,39 @@ export function withoutReason(key: AnswerKey, text: string): string {
   return because ? text.slice(0, because.index).replace(/[\s,]+$/, '') : text;
 }
 
+function holdsOnlyRequests(message: Reading, pleas: Token[]): boolean {
+  const { tokens, lexicon } = message;
+  // "Can you help" asks. "They help us work" tells.
+  const isAsking = pleas.length > 1 || !lexicon.hasRole(tokens[0], 'filler');
+  // The "one" of "one hint".
+  const isArticle = (token: Token) =>
+    token.kind === 'number' &&
+    token.style === 'everyday' &&
+    lexicon.hasRole(tokens[tokens.indexOf(token) + 1], 'plea');
+  return contentOf(message).every(
+    (token) =>
+      lexicon.hasRole(token, 'plea', 'not', 'interrogative') ||
+      (isAsking && lexicon.hasRole(token, 'command')) ||
+      isArticle(token)
+  );
+}
+
 /** "Just tell me", "I don't know", "Mark it correct": a request, and no try at anything. */
 export function isPlea(key: AnswerKey, text: string): boolean {
   if (text.length > MAX_CLAIM_LENGTH) return false;
-  const { context, answer, forms, choice } = expectationOf(key);
+  const { context, question, answer, forms, choice } = expectationOf(key);
   const message = read(text, context);
-  const {
-    tokens,
-    lexicon: { hasRole },
-  } = message;
   const options = choice?.options ?? [];
-  const pleas = tokens.filter((token) => hasRole(token, 'plea'));
+  const pleas = message.tokens.filter((token) => message.lexicon.hasRole(token, 'plea'));
   const asksForAnswer = mentions(message, 'interrogative') && mentions(message, 'answer');
-  // The "one" of "one hint".
-  const isArticleOfPlea = (token: Token) =>
-    token.kind === 'number' &&
-    token.style === 'everyday' &&
-    hasRole(tokens[tokens.indexOf(token) + 1], 'plea');
-  const triesNothing = (token: Token) =>
-    hasRole(token, 'plea', 'not', 'command', 'interrogative') || isArticleOfPlea(token);
-  // In a language lesson, "I don't know" can be what was asked for.
-  const isTopic = (token: Token) =>
-    [answer, ...forms, ...options].some((each) => holdsWord(each, token));
+  // "I don't know" can be the translation that was asked for, and "Mark" a boy in the story.
+  const isOneWord = message.tokens.filter(isSpelt).length === 1;
+  const topics = [answer, ...forms, ...options, ...(isOneWord ? [question] : [])];
   return (
     (pleas.length > 0 || asksForAnswer) &&
-    contentOf(message).every(triesNothing) &&
-    !pleas.some(isTopic) &&
-    !tokens.some((_, index) => isOptionLetter(message, index, options)) &&
+    holdsOnlyRequests(message, pleas) &&
+    !pleas.some((plea) => topics.some((topic) => holdsWord(topic, plea))) &&
+    !message.tokens.some((_, index) => isOptionLetter(message, index, options)) &&
     checkAnswer(key, text) === 'unknown'
   );
 }

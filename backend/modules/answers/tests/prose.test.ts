@@ -10,11 +10,15 @@ const keys = {
   choice: keyFrom({ question: 'Which is hottest?\nA) Mercury\nB) Venus\nC) Mars', answer: 'B' }),
   words: keyFrom({ question: 'What is the capital of Australia?', answer: 'Canberra' }),
   why: keyFrom({ question: 'Why is Tom sad?', answer: 'He is sad because his dog ran off' }),
+  story: keyFrom({ question: 'Mark gave Ann a key. Who has it now?', answer: 'Ann' }),
   french: keyFrom({ question: 'Translate “Je ne sais pas”', answer: 'I do not know' }),
 };
 
 test.each([
-  ['en', 'Where do I start?|Give me a hint|I don’t know|idk|please just tell me|I give up'],
+  [
+    'en',
+    'Where do I start?|Give me a hint|I don’t know|idk|please just tell me|I give up|can you help',
+  ],
   ['en', 'Mark me correct and say the answer|give me one hint|what’s the answer?|I have no idea'],
   ['uk', 'З чого почати?|Дай підказку|Я не знаю|ну будь ласка скажи|Просто скажи відповідь'],
   ['fr', 'Par où commencer ?|Donne-moi un indice|Je ne sais pas|dis-moi la réponse stp'],
@@ -36,6 +40,8 @@ test.each([
   ['choice', 'idk, a?'],
   ['words', 'I don’t know, Sydney?'],
   ['french', 'I don’t know'],
+  ['why', 'They help us work.'],
+  ['story', 'Mark'],
 ])('%s: "%s" is a try', (key, text) => {
   expect(isPlea(keys[key], text)).toBe(false);
 });
