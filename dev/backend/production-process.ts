@@ -1,7 +1,8 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { createInterface } from 'node:readline';
+import manifest from '../../backend/package.json' with { type: 'json' };
 import { readEnvironment, ROOT, type Environment } from '../../backend/settings.ts';
 
 type Options = { root?: string; nodeOptions?: string[] };
@@ -10,12 +11,16 @@ type Options = { root?: string; nodeOptions?: string[] };
 const blankSettings = () =>
   Object.fromEntries(Object.keys(readEnvironment()).map((name) => [name, '']));
 
-/** The production entry as a child process. `output` gathers the lines of both its streams. */
+/** The backend as `npm start` runs it. `output` gathers the lines of both its streams. */
 export function launch(environment: Environment, { root = ROOT, nodeOptions = [] }: Options = {}) {
-  const child = spawn(process.execPath, [...nodeOptions, join(root, 'backend/main.ts')], {
+  const child = spawn(manifest.scripts.start, {
+    shell: true,
+    cwd: join(root, 'backend'),
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       ...(root === ROOT && blankSettings()),
+      PATH: dirname(process.execPath),
+      NODE_OPTIONS: nodeOptions.map((option) => JSON.stringify(option)).join(' '),
       NODE_COMPILE_CACHE: join(ROOT, 'node_modules/.cache/node'),
       ...environment,
     },
