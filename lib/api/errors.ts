@@ -1,7 +1,7 @@
 import { errorBodySchema, type ErrorCode, type ErrorDetails } from '@/schemas/errors';
 
 /** The server's codes, and the three ways in which no answer arrives. */
-export type FailureCode = ErrorCode | 'offline' | 'unreachable' | 'timeout';
+type FailureCode = ErrorCode | 'offline' | 'unreachable' | 'timeout';
 
 export class ApiError extends Error {
   readonly code: FailureCode;

@@ -14,7 +14,6 @@ const CUES: Record<HapticCue, () => Promise<void>> = {
   selection: selectionAsync,
   tap: () => impactAsync(ImpactFeedbackStyle.Light),
   success: () => notificationAsync(NotificationFeedbackType.Success),
-  warning: () => notificationAsync(NotificationFeedbackType.Warning),
   error: () => notificationAsync(NotificationFeedbackType.Error),
 };
 

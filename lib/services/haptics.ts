@@ -1,4 +1,4 @@
-export type HapticCue = 'selection' | 'tap' | 'success' | 'warning' | 'error';
+export type HapticCue = 'selection' | 'tap' | 'success' | 'error';
 
 export interface Haptics {
   play: (cue: HapticCue) => void;

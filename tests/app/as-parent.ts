@@ -1,6 +1,3 @@
-import { focusManager } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 import { DASHBOARD_REPLIES } from './dashboard-data';
 import { FAMILY, renderApp } from './render-app';
 
@@ -18,12 +15,3 @@ export function openAsParent(url, { family = {}, replies = {}, ...options } = {}
     },
   });
 }
-
-export const tap = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
-
-export const returnToApp = () =>
-  act(() => {
-    focusManager.setFocused(false);
-    focusManager.setFocused(true);
-  });

@@ -7,7 +7,6 @@ test.each([
   ['selection', 'selectionAsync', []],
   ['tap', 'impactAsync', ['light']],
   ['success', 'notificationAsync', ['success']],
-  ['warning', 'notificationAsync', ['warning']],
   ['error', 'notificationAsync', ['error']],
 ] as const)('%s calls %s, and a device that refuses is no error', (cue, method, args) => {
   nativeHaptics[method].mockRejectedValueOnce(new Error('No vibrator'));

@@ -1,6 +1,7 @@
 import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { type } from '@/tests/app/gestures';
 import { FAMILY, MIA, refusal, renderApp } from '@/tests/app/render-app';
 
 const { familyCode } = FAMILY;
@@ -21,7 +22,7 @@ async function openPad(reply) {
 
 test('a code typed with spaces and Cyrillic letters finds the family', async () => {
   const { sent } = await renderApp('/sign-in/child', { replies: roster });
-  await fireEvent.changeText(await screen.findByLabelText('Family code'), ' кх7-р2м ');
+  await type('Family code', ' кх7-р2м ');
   await tap('Next');
 
   expect(await screen.findByRole('button', { name: /Mia/ })).toBeOnTheScreen();

@@ -2,11 +2,8 @@ import { expect, jest, test } from '@jest/globals';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { rememberFacebookFamily, rememberFamilyCode } from '@/state/preferences';
-import { returnToApp } from '@/tests/app/as-parent';
+import { returnToApp, tap, type } from '@/tests/app/gestures';
 import { FAMILY, refusal, renderApp } from '@/tests/app/render-app';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 const replies = {
   'POST /auth/email/start': {},
@@ -18,14 +15,14 @@ const replies = {
 async function askForCode(extraReplies = {}) {
   const app = await renderApp('/sign-in/parent', { replies: { ...replies, ...extraReplies } });
   await type('E-mail', ' Olena@Askling.test ');
-  await press('Send code');
+  await tap('Send code');
   return app;
 }
 
 test('Welcome switches to Ukrainian', async () => {
   await renderApp('/');
   await fireEvent.press(await screen.findByRole('radio', { name: 'Українська' }));
-  await press(/Я мама чи тато/);
+  await tap(/Я мама чи тато/);
   expect(await screen.findByRole('heading', { name: 'Вхід для батьків' })).toBeOnTheScreen();
 });
 
@@ -53,12 +50,12 @@ test('agreeing is not undone by a slow refresh that began before it', async () =
     as: 'parent',
     replies: { ...replies, 'POST /family/consent': FAMILY },
   });
-  await press('Read the privacy notice');
+  await tap('Read the privacy notice');
   const refresh = Promise.withResolvers();
   app.replies['GET /family'] = () => refresh.promise;
   await returnToApp();
   app.replies['GET /family'] = FAMILY;
-  await press('I agree');
+  await tap('I agree');
   await waitFor(() => expect(app.getPathname()).toBe('/parent'));
 
   refresh.resolve({ ...FAMILY, consented: false });
@@ -73,14 +70,14 @@ test('a wrong code is named, and a new one can be sent after a pause', async () 
   expect(screen.getByRole('button', { name: /New code in/ })).toBeDisabled();
 
   await act(() => jest.advanceTimersByTime(30_000));
-  await press('Send a new code');
+  await tap('Send a new code');
   await waitFor(() => expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue(''));
   expect(sent('POST /auth/email/start')).toHaveLength(2);
 });
 
 test('a parent who has not agreed reaches only the consent screen', async () => {
   const { getPathname, services } = await renderApp('/parent', { as: 'parent', replies });
-  await press('Read the privacy notice');
+  await tap('Read the privacy notice');
 
   expect(getPathname()).toBe('/consent');
   expect(services.links.openPage).toHaveBeenCalledWith('/legal/privacy?lang=en');
@@ -89,12 +86,12 @@ test('a parent who has not agreed reaches only the consent screen', async () => 
 test('closing Facebook is no error, and a failure there is one', async () => {
   const { services, sent } = await renderApp('/sign-in/parent', { replies });
   services.facebook.signIn.mockResolvedValueOnce({ status: 'cancelled' });
-  await press('Continue with Facebook');
+  await tap('Continue with Facebook');
   await act(() => jest.advanceTimersByTimeAsync(100));
   expect(screen.queryByText(/Facebook didn’t confirm/)).toBeNull();
 
   services.facebook.signIn.mockResolvedValueOnce({ status: 'failed' });
-  await press('Continue with Facebook');
+  await tap('Continue with Facebook');
   expect(await screen.findByText(/Facebook didn’t confirm/)).toBeOnTheScreen();
   expect(sent('POST /auth/facebook')).toEqual([]);
 });
@@ -102,8 +99,8 @@ test('closing Facebook is no error, and a failure there is one', async () => {
 test('when the same Facebook account comes back, declining it ends its token', async () => {
   const { services, sent } = await renderApp('/sign-in/parent', { replies });
   rememberFacebookFamily(FAMILY.id);
-  await press('Use another Facebook account');
-  await press('Cancel');
+  await tap('Use another Facebook account');
+  await tap('Cancel');
 
   expect(services.facebook.signIn).toHaveBeenCalledWith({ reauthenticate: true });
   await waitFor(() =>
@@ -114,7 +111,7 @@ test('when the same Facebook account comes back, declining it ends its token', a
 
 test('an unknown link offers the way back', async () => {
   const { getPathname } = await renderApp('/nowhere');
-  await press('Go to the start');
+  await tap('Go to the start');
   expect(getPathname()).toBe('/');
 });
 
@@ -125,7 +122,7 @@ test.each([
 ])('whether Facebook asks for the password on %s', async (_, codes, reauthenticate) => {
   const { services } = await renderApp('/sign-in/parent', { replies });
   await act(() => codes.forEach(rememberFamilyCode));
-  await press('Continue with Facebook');
+  await tap('Continue with Facebook');
 
   await waitFor(() => expect(services.facebook.signIn).toHaveBeenCalledWith({ reauthenticate }));
 });

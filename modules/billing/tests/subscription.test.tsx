@@ -4,8 +4,9 @@ import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { billing } from '@/lib/device/billing';
-import { openAsParent, returnToApp, tap } from '@/tests/app/as-parent';
+import { openAsParent } from '@/tests/app/as-parent';
 import { fakeServices } from '@/tests/app/fake-services';
+import { returnToApp, tap } from '@/tests/app/gestures';
 import { refusal } from '@/tests/app/render-app';
 
 const VERIFY = 'POST /billing/verify';

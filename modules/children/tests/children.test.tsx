@@ -1,18 +1,17 @@
 import { expect, jest, test } from '@jest/globals';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { queryClient } from '@/lib/query-client';
 import { aChild, aSession, DASHBOARD_REPLIES, idOf } from '@/tests/app/dashboard-data';
+import { tap, type } from '@/tests/app/gestures';
 import { MIA, refusal, renderApp } from '@/tests/app/render-app';
 
 const open = (url, replies = {}, locale = 'en') =>
   renderApp(url, { as: 'parent', locale, replies: { ...DASHBOARD_REPLIES, ...replies } });
 
-const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-
 async function fillIn(fields) {
   for (const [label, text] of Object.entries(fields)) {
-    await fireEvent.changeText(await screen.findByLabelText(label), text);
+    await type(label, text);
   }
 }
 

@@ -2,9 +2,10 @@ import { expect, test } from '@jest/globals';
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { signOut } from '@/state/sign-in';
-import { openAsParent, returnToApp, tap } from '@/tests/app/as-parent';
+import { openAsParent } from '@/tests/app/as-parent';
 import { idOf } from '@/tests/app/dashboard-data';
 import { fakeServices } from '@/tests/app/fake-services';
+import { returnToApp, tap } from '@/tests/app/gestures';
 import { renderApp } from '@/tests/app/render-app';
 
 const TOKEN = { platform: 'ios', token: 'device-token' };

@@ -3,7 +3,8 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { editDraft, getDraft } from '@/state/drafts';
 import { usePreferences } from '@/state/preferences';
-import { openAsParent, tap } from '@/tests/app/as-parent';
+import { openAsParent } from '@/tests/app/as-parent';
+import { tap, type } from '@/tests/app/gestures';
 import { FAMILY, MIA, refusal } from '@/tests/app/render-app';
 
 const weekly = () => screen.getByRole('switch', { name: /Weekly summary/ });
@@ -62,7 +63,7 @@ test('a parent with no address is asked where Support should reply', async () =>
     family: { email: null, hasEmailSignIn: false },
     replies: { 'POST /support': {} },
   });
-  await fireEvent.changeText(await screen.findByLabelText('How can we help?'), 'Hello');
+  await type('How can we help?', 'Hello');
   await tap('Send message');
   expect(await screen.findByText(/Enter an e-mail address like/)).toBeOnTheScreen();
 

@@ -1,8 +1,9 @@
 import { expect, test } from '@jest/globals';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { openAsParent, tap } from '@/tests/app/as-parent';
+import { openAsParent } from '@/tests/app/as-parent';
 import { idOf, MATHEMATICS } from '@/tests/app/dashboard-data';
+import { tap, type } from '@/tests/app/gestures';
 import { refusal } from '@/tests/app/render-app';
 
 const MUSIC = { id: idOf(1), key: null, name: 'Music', builtIn: false, hidden: true };
@@ -25,7 +26,7 @@ test('a refusal that is not about the name keeps it', async () => {
     'POST /subjects': refusal('invalid_input', { reason: 'too_many_subjects' }),
   });
   await tap('Add a subject');
-  await fireEvent.changeText(await screen.findByLabelText('Subject name'), 'Latin');
+  await type('Subject name', 'Latin');
   await tap('Save');
 
   expect(await screen.findByText(/up to 50 subjects/)).toBeOnTheScreen();

@@ -24,7 +24,7 @@ export const SIGNS = {
   arrow: '→',
 } as const;
 
-export type SignName = keyof typeof SIGNS;
+type SignName = keyof typeof SIGNS;
 
 const ARITHMETIC = ['equals', 'plus', 'minus', 'times', 'divide', 'fraction'] as const;
 const ALGEBRA = [...ARITHMETIC, 'squared', 'root', 'open', 'close', 'cubed', 'power'] as const;

@@ -4,9 +4,10 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 
 import { MessageList } from '@/components/chat/MessageList';
+import { tap, type } from '@/tests/app/gestures';
 import { refusal } from '@/tests/app/render-app';
 
-import { message, openAsChild, press, transcript, turn, type } from './lesson';
+import { message, openAsChild, transcript, turn } from './lesson';
 
 jest.mock('@/components/chat/MessageList', () => ({
   MessageList: jest.fn(jest.requireActual('@/components/chat/MessageList').MessageList),
@@ -27,7 +28,7 @@ async function openChat(replies = {}) {
 
 async function say(text) {
   await type('Your message', text);
-  await press('Send');
+  await tap('Send');
 }
 
 test('a message shows at once, and the reply is announced and counted', async () => {
@@ -59,7 +60,7 @@ test('typing does not draw the messages again', async () => {
 test('a retry repeats the id, and an edit takes a new one', async () => {
   const { sent } = await openChat({ [SEND]: refusal('tutor_timeout') });
   await say('x = 5');
-  await press('Try again');
+  await tap('Try again');
   await screen.findByText(SLOW);
   expect(field()).toHaveDisplayValue('x = 5');
   await say('x = 6');
@@ -126,7 +127,7 @@ test('typing ends dictation, so that late words overwrite nothing', async () => 
   const cancel = () => ending.resolve({ status: 'cancelled' });
   services.speech.listen.mockReturnValue({ result: ending.promise, stop: jest.fn(), cancel });
   await type('Your message', 'x is');
-  await press('Speak');
+  await tap('Speak');
   await act(() => services.speech.listen.mock.calls[0][0].onPartial('for'));
   expect(field()).toHaveDisplayValue('x is for');
 
@@ -144,7 +145,7 @@ test.each([
   const { services } = await openChat();
   const result = Promise.resolve({ status });
   services.speech.listen.mockReturnValue({ result, stop: jest.fn(), cancel: jest.fn() });
-  await press('Speak');
+  await tap('Speak');
   expect(await screen.findByText(words)).toBeOnTheScreen();
   expect(screen.queryAllByRole('button', { name: 'Open settings' })).toHaveLength(settingsLinks);
 });
@@ -155,7 +156,7 @@ test('on Ukrainian screens, a French chat is read and prompted in French', async
     messages: [message('tutor', 'Et après ?', { language: 'fr', hintLevel: 0 })],
   };
   const { services } = await openAsChild('/child/chat/one', { [READ]: french }, { locale: 'uk' });
-  await press('Послухати');
+  await tap('Послухати');
 
   await waitFor(() => expect(services.readAloud.speak).toHaveBeenCalledWith('Et après ?', 'fr'));
   expect(screen.getByRole('button', { name: 'Je ne sais pas' })).toBeOnTheScreen();
@@ -168,8 +169,8 @@ test('a refusal that arrives under an open sheet opens no second modal', async (
     'POST /sessions/one/messages': () => answer.promise.then(refusal('sessions_used_up')),
   });
   await type('Your message', 'The second one');
-  await press('Send');
-  await press('Add a photo');
+  await tap('Send');
+  await tap('Add a photo');
   await act(() => answer.resolve());
 
   await screen.findByText(/Ask a parent to unlock more sessions/);

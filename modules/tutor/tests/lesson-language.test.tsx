@@ -2,7 +2,9 @@ import { expect, jest, test } from '@jest/globals';
 import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { openAsChild, press, PROFILE } from './lesson';
+import { tap } from '@/tests/app/gestures';
+
+import { openAsChild, PROFILE } from './lesson';
 
 test('a language chosen offline is used at once, and saved on reconnecting', async () => {
   const profile = { ...PROFILE };
@@ -10,11 +12,11 @@ test('a language chosen offline is used at once, and saved on reconnecting', asy
     'GET /me': () => profile,
     'PATCH /me': (changes) => Object.assign(profile, changes),
   });
-  await press(/Lesson language: English/);
+  await tap(/Lesson language: English/);
   await act(() => onlineManager.setOnline(false));
   await fireEvent.press(screen.getByRole('radio', { name: 'Polski' }));
   await act(() => jest.advanceTimersByTimeAsync(100));
-  await press('Speak');
+  await tap('Speak');
   expect(services.speech.listen.mock.lastCall[0].language).toBe('pl');
 
   await act(() => onlineManager.setOnline(true));

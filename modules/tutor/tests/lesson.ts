@@ -1,5 +1,3 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-
 import { MIA, renderApp } from '@/tests/app/render-app';
 
 export const MATHS = { id: 'maths', key: 'mathematics', name: 'Mathematics' };
@@ -60,8 +58,3 @@ export const openAsChild = (url, replies = {}, options = {}) =>
     },
     ...options,
   });
-
-export const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
-
-export const type = async (label, text) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -2,9 +2,10 @@ import { expect, test } from '@jest/globals';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { setAwaitingPhoto } from '@/state/drafts';
+import { tap, type } from '@/tests/app/gestures';
 import { MIA, refusal } from '@/tests/app/render-app';
 
-import { openAsChild, press, session, turn, type } from './lesson';
+import { openAsChild, session, turn } from './lesson';
 
 const SEND = 'POST /sessions/one/messages';
 const REPLY = 'What is added to 2x?';
@@ -12,17 +13,17 @@ const REPLY = 'What is added to 2x?';
 async function ask(replies) {
   const app = await openAsChild('/child/ask/maths', replies);
   await type('Your question', '2x+3=11');
-  await press('Start');
+  await tap('Start');
   return app;
 }
 
 test('a child picks a subject, asks, and lands in the chat', async () => {
   const { sent, getPathname } = await openAsChild('/child', { [SEND]: turn(REPLY) });
   expect(await screen.findByText('Hi, Mia!')).toBeOnTheScreen();
-  await press('Mathematics');
+  await tap('Mathematics');
   expect(await screen.findByRole('button', { name: 'Start' })).toBeDisabled();
   await type('Your question', '2x+3=11');
-  await press('Start');
+  await tap('Start');
 
   expect(await screen.findByText('Attempt 0 of 2')).toBeOnTheScreen();
   expect(getPathname()).toBe('/child/chat/one');
@@ -36,7 +37,7 @@ test('a retry goes to the same session with the same id', async () => {
   const { sent, replies } = await ask({ [SEND]: refusal('tutor_timeout') });
   await screen.findByText('The tutor is thinking slowly, try again');
   replies[SEND] = turn(REPLY);
-  await press('Start');
+  await tap('Start');
 
   await screen.findByText('Attempt 0 of 2');
   const [first, second] = sent(SEND);
@@ -50,7 +51,7 @@ test('a retry whose session has vanished opens another', async () => {
   replies[SEND] = refusal('not_found');
   replies['POST /sessions'] = session({ id: 'two' });
   replies['POST /sessions/two/messages'] = turn(REPLY, { id: 'two' });
-  await press('Start');
+  await tap('Start');
 
   await waitFor(() => expect(getPathname()).toBe('/child/chat/two'));
 });
@@ -62,7 +63,7 @@ test.each([
 ])('%s refused as %s sends the child to a parent', async (route, code, words) => {
   await ask({ [route]: refusal(code) });
   expect(await screen.findByText(words)).toBeOnTheScreen();
-  await press('OK');
+  await tap('OK');
   expect(screen.getByLabelText('Your question')).toHaveDisplayValue('2x+3=11');
 });
 
@@ -71,10 +72,10 @@ test('a photo alone is a question, and its local copy goes once it is sent', asy
     'POST /media': { imageKey: 'key' },
     [SEND]: turn(REPLY),
   });
-  await press('Add a photo');
-  await press('Take a photo');
+  await tap('Add a photo');
+  await tap('Take a photo');
   await screen.findByText('Photo ready');
-  await press('Start');
+  await tap('Start');
 
   await screen.findByText('Attempt 0 of 2');
   expect(sent('POST /media')).toHaveLength(1);
@@ -94,7 +95,7 @@ test('a sign key types at the cursor', async () => {
   await type('Your question', 'x = 9');
   const field = screen.getByLabelText('Your question');
   await fireEvent(field, 'selectionChange', { nativeEvent: { selection: { start: 1, end: 1 } } });
-  await press('Squared');
+  await tap('Squared');
 
   expect(field).toHaveDisplayValue('x² = 9');
   expect(field).toHaveProp('selection', { start: 2, end: 2 });
