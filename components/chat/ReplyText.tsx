@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
@@ -19,19 +18,17 @@ export function ReplyText({ text, caring }: Props) {
   return lines.map((line, index) =>
     isFormula(line) ? (
       <View key={index} style={styles.formula}>
-        <Text
-          selectable
-          accessibilityHint={t('tutor')}
-          variant="cardTitle"
-          color="blue"
-          onTint
-          center
-        >
+        <Text selectable variant="cardTitle" color="blue" onTint center>
           {line}
         </Text>
       </View>
     ) : (
-      <Text key={index} selectable variant={caring && PHONE_NUMBER.test(line) ? 'strong' : 'body'}>
+      <Text
+        key={index}
+        selectable
+        accessibilityHint={index === 0 ? t('tutor') : undefined}
+        variant={caring && PHONE_NUMBER.test(line) ? 'strong' : 'body'}
+      >
         {keepFormulasWhole(line)}
       </Text>
     )
