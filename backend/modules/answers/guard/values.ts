@@ -11,9 +11,10 @@ import {
 } from '../maths/expression.ts';
 import { piecesOf, shapeOf } from '../maths/shape.ts';
 import type { Amount } from '../notation/amounts.ts';
-import type { Reading } from '../notation/read.ts';
+import { unknownsIn, type Reading } from '../notation/read.ts';
 import {
   isQuotedFrom,
+  isWorking,
   unknownNamedBy,
   type Result,
   type Statement,
@@ -45,13 +46,22 @@ function answersInWords(reply: Reading, amount: Amount, given: Amount, question:
   return isGivenInStory && words.some(isOnlyAsked) && !words.some(isOnlyGiven);
 }
 
+/** Beside 2x + 3 = 11, a question's "x = 4" is nothing given: it is the child's own guess. */
+function isGivenIn(question: Reading, statement: Statement): boolean {
+  const named = statement.terms.map(unknownNamedBy).find(Boolean);
+  const isSought = question.statements.some(
+    (equation) => isWorking(equation) && [...unknownsIn(equation.terms)].join() === named
+  );
+  return !isSought && isQuotedFrom(question, statement);
+}
+
 /** "x = 4" and "8 ÷ 2 = 4" come to a result. "2x = 4" and "3/4 = 9/12" do not. */
 function isOutcomeOf(statement: Statement, amount: Amount, question: Reading): boolean {
   const leadsToIt = (term: Amount) =>
     term !== amount &&
     (!!unknownNamedBy(term) || (!term.number && unknownsOf(term.expression).length === 0));
   const isComparison = statement.terms.every(({ number, relation }) => number && relation !== '=');
-  return (statement.terms.some(leadsToIt) || isComparison) && !isQuotedFrom(question, statement);
+  return (statement.terms.some(leadsToIt) || isComparison) && !isGivenIn(question, statement);
 }
 
 /** "2 × 4 + 4" is a side of 2x + 4 = 12 with the answer put in. */
