@@ -27,7 +27,8 @@ test('a card tells when and how the child studied', async () => {
 });
 
 test('the count of sessions is declined in Ukrainian', async () => {
-  await open('/parent', {}, 'uk');
+  const children = [aChild({ lastStudiedAt: new Date().toISOString() })];
+  await open('/parent', { 'GET /children': { children } }, 'uk');
   expect(await screen.findByText('5 занять')).toBeOnTheScreen();
 });
 
