@@ -54,7 +54,8 @@ test('agreeing is not undone by a slow refresh that began before it', async () =
   const refresh = Promise.withResolvers();
   app.replies['GET /family'] = () => refresh.promise;
   await returnToApp();
-  app.replies['GET /family'] = FAMILY;
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  app.replies['GET /family'] = () => new Promise(() => {});
   await tap('I agree');
   await waitFor(() => expect(app.getPathname()).toBe('/parent'));
 
