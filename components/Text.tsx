@@ -10,14 +10,15 @@ type Props = TextProps & {
   center?: boolean;
 };
 
-const LARGE_TYPE = 20;
+// Small type grows the most, and a heading still stays larger than its text.
+const MOST_GROWTH = 14;
 
 export function Text({ variant = 'body', color = 'text', onTint, center, style, ...props }: Props) {
   const face = useTheme().typography[variant];
   const ink = useInk(color, onTint);
   return (
     <NativeText
-      maxFontSizeMultiplier={face.fontSize >= LARGE_TYPE ? 1.5 : 2}
+      maxFontSizeMultiplier={1 + MOST_GROWTH / face.fontSize}
       style={[face, { color: ink }, center && { textAlign: 'center' }, style]}
       {...props}
     />

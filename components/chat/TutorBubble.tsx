@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { TutorFace } from '@/components/art/TutorFace';
-import { makeStyles } from '@/lib/theme';
+import { makeStyles, useIsLargeText } from '@/lib/theme';
 
 type Props = Pick<ComponentProps<typeof TutorFace>, 'mood'> & { children: ReactNode };
 
@@ -10,10 +10,13 @@ export const FACE_SIZE = 32;
 
 export function TutorBubble({ mood, children }: Props) {
   const styles = useStyles();
+  const largeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <TutorFace size={FACE_SIZE} mood={mood} />
-      <View style={[styles.bubble, mood === 'caring' && styles.caring]}>{children}</View>
+      {!largeText && <TutorFace size={FACE_SIZE} mood={mood} />}
+      <View style={[styles.bubble, largeText && styles.wide, mood === 'caring' && styles.caring]}>
+        {children}
+      </View>
     </View>
   );
 }
@@ -31,5 +34,6 @@ const useStyles = makeStyles(({ colors, tones, space, radius, shadow }) => ({
     backgroundColor: colors.card,
     ...shadow.card,
   },
+  wide: { maxWidth: '100%' },
   caring: { backgroundColor: tones.blue.tint },
 }));

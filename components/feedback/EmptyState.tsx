@@ -38,5 +38,5 @@ const useStyles = makeStyles(({ space }) => ({
     padding: space.lg,
   },
   text: { width: '100%', maxWidth: 360 },
-  action: { maxWidth: '100%', marginTop: space.md, paddingHorizontal: space.xxl },
+  action: { marginTop: space.md, paddingHorizontal: space.xxl },
 }));

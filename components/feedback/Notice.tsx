@@ -55,5 +55,5 @@ const useStyles = makeStyles(({ space, radius }) => ({
   notice: { flexDirection: 'row', gap: space.md, padding: space.md, borderRadius: radius.control },
   body: { flex: 1 },
   close: { margin: -space.md },
-  action: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: space.sm },
+  action: { alignSelf: 'flex-start', marginTop: space.sm },
 }));

@@ -47,7 +47,13 @@ export function Button({
     >
       {busy && <ActivityIndicator color={spinnerColor} aria-hidden />}
       {!busy && icon && <Icon name={icon} size={compact ? 16 : 20} {...ink} />}
-      <Text variant={compact ? 'label' : 'strong'} center style={styles.label} {...ink}>
+      <Text
+        variant={compact ? 'label' : 'strong'}
+        maxFontSizeMultiplier={compact ? 1.5 : 1.8}
+        center
+        style={styles.label}
+        {...ink}
+      >
         {label}
       </Text>
     </Touchable>
@@ -56,6 +62,7 @@ export function Button({
 
 const useStyles = makeStyles(({ space, radius, size }) => ({
   button: {
+    maxWidth: '100%',
     minHeight: size.control,
     flexDirection: 'row',
     alignItems: 'center',

@@ -19,13 +19,14 @@ type Props = {
 
 const LETTER_WIDTH = 11;
 const CONTROL_WIDTH = 72;
+const MAX_TEXT_SCALE = 1.3;
 
 export function Header({ title, subtitle, back, leading, actions }: Props) {
   const styles = useStyles();
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
   const room = width - CONTROL_WIDTH * [back, leading, actions].filter(Boolean).length;
-  const isLong = title.length * LETTER_WIDTH * fontScale > room;
+  const isLong = title.length * LETTER_WIDTH * Math.min(fontScale, MAX_TEXT_SCALE) > room;
 
   return (
     <View style={[styles.header, back !== undefined && styles.withBack]}>
@@ -37,13 +38,18 @@ export function Header({ title, subtitle, back, leading, actions }: Props) {
         <Text
           role="heading"
           variant={isLong ? 'strong' : 'header'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_TEXT_SCALE}
           numberOfLines={2}
         >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="secondary" color="muted" maxFontSizeMultiplier={1.3} numberOfLines={2}>
+          <Text
+            variant="secondary"
+            color="muted"
+            maxFontSizeMultiplier={MAX_TEXT_SCALE}
+            numberOfLines={2}
+          >
             {subtitle}
           </Text>
         ) : null}

@@ -1,13 +1,13 @@
 import { use, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Icon, type IconName } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { makeStyles } from '@/lib/theme';
+import { makeStyles, useIsLargeText } from '@/lib/theme';
 
 import { Backdrop } from './Backdrop';
 import { Column } from './Column';
 import { ScreenLook } from './screen-context';
+import { StatTiles, type Stat } from './StatTiles';
 
 type Props = {
   /** A line above the title, across the whole width. */
@@ -16,12 +16,13 @@ type Props = {
   subtitle?: string;
   leading?: ReactNode;
   actions?: ReactNode;
-  stats?: readonly { icon: IconName; value: string | number; label: string }[];
+  stats?: readonly Stat[];
   children?: ReactNode;
 };
 
 export function Hero({ overline, title, subtitle, leading, actions, stats, children }: Props) {
   const styles = useStyles();
+  const largeText = useIsLargeText();
   const { gradient, width } = use(ScreenLook);
   return (
     <Backdrop gradient={gradient}>
@@ -33,7 +34,7 @@ export function Hero({ overline, title, subtitle, leading, actions, stats, child
         ) : null}
         <View style={styles.top}>
           {leading}
-          <View style={styles.titles}>
+          <View style={[styles.titles, largeText && styles.unsqueezed]}>
             <Text role="heading" variant="title" color="onSolid">
               {title}
             </Text>
@@ -41,42 +42,17 @@ export function Hero({ overline, title, subtitle, leading, actions, stats, child
           </View>
           {actions}
         </View>
-        {stats && (
-          <View style={styles.stats}>
-            {stats.map(({ icon, value, label }) => (
-              <View key={label} accessible style={styles.tile}>
-                <Icon name={icon} size={18} color="onSolid" />
-                <Text variant="header" color="onSolid" center>
-                  {value}
-                </Text>
-                <Text variant="caption" color="onSolid" center>
-                  {label}
-                </Text>
-              </View>
-            ))}
-          </View>
-        )}
+        {stats && <StatTiles stats={stats} />}
         {children}
       </Column>
     </Backdrop>
   );
 }
 
-const useStyles = makeStyles(({ colors, space, radius }) => ({
+const useStyles = makeStyles(({ space }) => ({
   hero: { gap: space.lg, paddingHorizontal: space.lg, paddingVertical: space.xl },
   overline: { marginBottom: -space.lg },
-  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  titles: { flex: 1, gap: 2 },
-  stats: { flexDirection: 'row', gap: space.sm },
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    gap: 2,
-    paddingHorizontal: space.xs,
-    paddingVertical: space.md,
-    borderWidth: 1,
-    borderColor: colors.glassEdge,
-    borderRadius: radius.card,
-    backgroundColor: colors.glass,
-  },
+  top: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 0, gap: 2 },
+  unsqueezed: { flexBasis: 'auto' },
 }));

@@ -5,7 +5,7 @@ import { Touchable } from '@/components/forms/Touchable';
 import type { IconName } from '@/components/Icon';
 import { IconDisc } from '@/components/layout/IconDisc';
 import { Text } from '@/components/Text';
-import { makeStyles, type Tone } from '@/lib/theme';
+import { makeStyles, useIsLargeText, type Tone } from '@/lib/theme';
 
 export type RowContent = {
   label: string;
@@ -37,9 +37,10 @@ export function SettingsRow({
   ...control
 }: Props) {
   const styles = useStyles();
+  const largeText = useIsLargeText();
   const content = (
     <>
-      {icon ? <IconDisc icon={icon} tone={tone} size={40} soft tile /> : leading}
+      {!largeText && (icon ? <IconDisc icon={icon} tone={tone} size={40} soft tile /> : leading)}
       <View style={styles.body}>
         <Text variant="strong" color={tone === 'red' ? 'red' : 'text'}>
           {label}

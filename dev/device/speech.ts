@@ -22,10 +22,17 @@ function scripted(outcome: DictationResult, onPartial?: (text: string) => void):
   };
 }
 
+function endless(): Dictation {
+  const { promise, resolve } = Promise.withResolvers<DictationResult>();
+  const cancel = () => resolve({ status: 'cancelled' });
+  return { result: promise, stop: cancel, cancel };
+}
+
 export const speech: SpeechRecognizer = {
   listen(options) {
     recordCall({ call: 'listen', language: options.language });
     const { speech: status, phrase } = switches();
+    if (status === 'endless') return endless();
     if (status) return scripted({ status });
     if (phrase) return scripted({ status: 'heard', text: phrase }, options.onPartial);
     return browserRecognizer.listen(options);

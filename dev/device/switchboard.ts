@@ -11,7 +11,7 @@ const switchesSchema = z
     camera: z.enum(['cancelled', 'denied', 'unavailable', 'failed']),
     gallery: z.enum(['cancelled', 'denied', 'failed']),
     pendingPhoto: z.boolean(),
-    speech: z.enum(['silent', 'denied', 'restricted', 'unavailable', 'failed']),
+    speech: z.enum(['endless', 'silent', 'denied', 'restricted', 'unavailable', 'failed']),
     phrase: z.string(),
     readAloud: z.enum(['finished', 'unavailable', 'failed']),
     pushPermission: z.enum(['granted', 'denied', 'undetermined']),

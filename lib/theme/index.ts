@@ -7,6 +7,7 @@ import { typography } from './typography';
 export type { Tone };
 
 const TABLET_WIDTH = 768;
+const NARROWEST_ROW = 300;
 
 const createTheme = (scheme: 'light' | 'dark', palette: Palette) => ({
   scheme,
@@ -51,4 +52,10 @@ export function makeStyles<const Styles extends Record<string, ViewStyle | TextS
 
 export function useIsTablet(): boolean {
   return useWindowDimensions().width >= TABLET_WIDTH;
+}
+
+/** The system's text is so large for this screen that decoration must give way to the words. */
+export function useIsLargeText(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < NARROWEST_ROW;
 }

@@ -214,3 +214,12 @@ test('a tablet shows the groups side by side', async ({ page }) => {
   await expect(group(page, 'Account')).toBeInViewport({ ratio: 1 });
   await expect(group(page, 'Family')).toBeInViewport({ ratio: 1 });
 });
+
+test('a half-typed address is not dropped without a question', async ({ page }) => {
+  await page.goto('/parent/email');
+  const address = page.getByRole('textbox', { name: 'E-mail' });
+  await address.fill('anna@');
+  await button(page, 'Back').click();
+  await confirm(page, 'Keep editing');
+  await expect(address).toHaveValue('anna@');
+});

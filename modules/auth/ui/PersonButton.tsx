@@ -4,13 +4,14 @@ import { View } from 'react-native';
 import { Touchable } from '@/components/forms/Touchable';
 import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
-import { makeStyles, useTheme, type Tone } from '@/lib/theme';
+import { makeStyles, useIsLargeText, useTheme, type Tone } from '@/lib/theme';
 
 type Props = { picture: ReactNode; label: string; hint?: string; tone?: Tone; onPress: () => void };
 
 /** A large answer to "who are you?". */
 export function PersonButton({ picture, label, hint, tone = 'grey', onPress }: Props) {
   const styles = useStyles();
+  const largeText = useIsLargeText();
   const backgroundColor = useTheme().tones[tone].tint;
   return (
     <Touchable onPress={onPress} style={[styles.button, { backgroundColor }]}>
@@ -23,7 +24,7 @@ export function PersonButton({ picture, label, hint, tone = 'grey', onPress }: P
           </Text>
         ) : null}
       </View>
-      <Icon name="chevron-right" color={tone} />
+      {!largeText && <Icon name="chevron-right" color={tone} />}
     </Touchable>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { Text } from '@/components/Text';
-import { makeStyles } from '@/lib/theme';
+import { makeStyles, useIsLargeText } from '@/lib/theme';
 
 type Props = {
   leading: ReactNode;
@@ -15,11 +15,12 @@ type Props = {
 
 export function SummaryRow({ leading, title, subtitle, trailing, children }: Props) {
   const styles = useStyles();
+  const largeText = useIsLargeText();
   return (
     <View role="group" aria-label={title} style={styles.entry}>
       <View accessible style={styles.row}>
-        {leading}
-        <View style={styles.titles}>
+        {!largeText && leading}
+        <View style={largeText ? styles.wholeLine : styles.titles}>
           <Text variant="strong">{title}</Text>
           <Text variant="secondary" color="muted">
             {subtitle}
@@ -34,6 +35,7 @@ export function SummaryRow({ leading, title, subtitle, trailing, children }: Pro
 
 const useStyles = makeStyles(({ space }) => ({
   entry: { gap: space.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  wholeLine: { width: '100%' },
   titles: { flex: 1 },
 }));

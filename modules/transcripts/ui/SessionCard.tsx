@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SubjectDrawing } from '@/components/art/SubjectDrawing';
+import { keepFormulasWhole } from '@/components/chat/formulas';
 import { Icon } from '@/components/Icon';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
@@ -35,7 +36,7 @@ export function SessionCard({ session, when, selected, onPress }: Props) {
         <Icon name="chevron-right" size={18} color="muted" />
       </View>
       <Text variant="strong" numberOfLines={3} style={styles.question}>
-        {session.question || t('noQuestion')}
+        {keepFormulasWhole(session.question) || t('noQuestion')}
       </Text>
       <SessionPills session={session} />
     </Card>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SubjectDrawing } from '@/components/art/SubjectDrawing';
+import { keepFormulasWhole } from '@/components/chat/formulas';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
 import { useSubjectName } from '@/lib/i18n/useSubjectName';
@@ -30,7 +31,7 @@ export function TranscriptHead({ transcript: { session, messages } }: Props) {
           </Text>
         </View>
         <Text selectable variant="cardTitle">
-          {session.question || t('noQuestion')}
+          {keepFormulasWhole(session.question) || t('noQuestion')}
         </Text>
         <SessionPills withMinutes session={session} />
       </Card>

@@ -39,6 +39,6 @@ export async function findEnglish(page, ownWords: string[]) {
   const excused = new RegExp(allowed.map(RegExp.escape).join('|'), 'g');
   const texts: string[] = await page.evaluate(readTextsAndLabels);
   return texts.filter((text) =>
-    LATIN_WORD.test(text.replace(EMAIL_ADDRESS, '').replace(excused, ' '))
+    LATIN_WORD.test(text.replace(/\s/g, ' ').replace(EMAIL_ADDRESS, '').replace(excused, ' '))
   );
 }

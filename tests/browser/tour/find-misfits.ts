@@ -25,7 +25,7 @@ function measureWords(ownWords: string[]) {
       if (lines.size > 1) return `“${word}” is broken across lines in “${text.data}”`;
 
       const mayBeShortened =
-        ownWords.includes(text.data) &&
+        ownWords.includes(text.data.replace(/\s/g, ' ')) &&
         getComputedStyle(text.parentElement).textOverflow === 'ellipsis';
       if (mayBeShortened || fits(range.getBoundingClientRect(), text.parentElement)) return [];
       return `“${word}” is cut off or spills out in “${text.data}”`;

@@ -63,7 +63,7 @@ export function Composer({ place, subjectKey, send }: Props) {
         <DraftField
           {...field}
           onChangeText={(typed) => {
-            tools.fold();
+            tools.setTyping(typed !== '');
             field.onChangeText(typed);
           }}
           roomy={roomy}
@@ -80,7 +80,7 @@ export function Composer({ place, subjectKey, send }: Props) {
             onPress={() => {
               dictation.interrupt();
               setProblem(null);
-              tools.unfold();
+              tools.setTyping(false);
               send.onPress();
             }}
           />
@@ -96,7 +96,7 @@ export function Composer({ place, subjectKey, send }: Props) {
             label={t('composer.tools')}
             variant="soft"
             tone="blue"
-            onPress={tools.unfold}
+            onPress={() => tools.setTyping(false)}
           />
         ) : (
           <>

@@ -7,9 +7,5 @@ const ROOM_FOR_TOOLS_AND_KEYS = 375;
 export function useFoldedTools(besideKeys: boolean) {
   const narrow = useWindowDimensions().width < ROOM_FOR_TOOLS_AND_KEYS;
   const [typing, setTyping] = useState(false);
-  return {
-    folded: besideKeys && narrow && typing,
-    fold: () => setTyping(true),
-    unfold: () => setTyping(false),
-  };
+  return { folded: besideKeys && narrow && typing, setTyping };
 }

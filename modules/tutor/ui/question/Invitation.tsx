@@ -5,13 +5,14 @@ import { TutorFace } from '@/components/art/TutorFace';
 import { IconButton } from '@/components/forms/IconButton';
 import { Text } from '@/components/Text';
 import { useLocale } from '@/lib/i18n';
-import { makeStyles } from '@/lib/theme';
+import { makeStyles, useIsLargeText } from '@/lib/theme';
 
 import { useReadAloud } from '../../data/useReadAloud';
 
 /** The tutor asks for the question, aloud too for a child who barely reads. */
 export function Invitation() {
   const styles = useStyles();
+  const largeText = useIsLargeText();
   const { t } = useTranslation('tutor');
   const language = useLocale();
   const { readingId, toggle } = useReadAloud();
@@ -19,7 +20,7 @@ export function Invitation() {
 
   return (
     <View style={styles.row}>
-      <TutorFace size={56} />
+      {!largeText && <TutorFace size={56} />}
       <View style={styles.words}>
         <Text variant="cardTitle">{question}</Text>
         <Text variant="secondary" color="muted">

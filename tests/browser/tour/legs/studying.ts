@@ -67,7 +67,7 @@ export const photoAndVoice: Leg = {
   routes: [],
   async walk(visitor) {
     const { page, stop, peek, press, fill } = visitor;
-    const { words } = await sitDown(visitor);
+    await sitDown(visitor);
     await press('subjects.mathematics');
     await setDevice(page, { speech: 'denied' });
     await press('tutor:dictation.start');
@@ -89,7 +89,7 @@ export const photoAndVoice: Leg = {
     await fill('tutor:composer.chat.label', ''.padEnd(MAX_TEXT_LENGTH + 12, '1+'));
     await stop('too-long', visitor.text('tutor:composer.tooLong', { count: 12 }));
     await fill('tutor:composer.chat.label', '');
-    await setDevice(page, { speech: undefined, phrase: `${words.longQuestion} `.repeat(20) });
+    await setDevice(page, { speech: 'endless' });
     await press('tutor:dictation.start');
     await stop('listening', 'tutor:dictation.listening');
   },
