@@ -82,6 +82,8 @@ test('a name that fails to save is kept, and is not dropped unasked', async ({ p
   await button(page, 'Save').click();
   await expect(row(page, 'Your name')).toContainText('Мар’яна <b>');
   expect((await savedFamily(family)).displayName).toBe('Мар’яна <b>');
+  await openTab(page, 'Children');
+  await expect(shown(page, 'Hello, Мар’яна <b>')).toBeVisible();
 });
 
 test('notification choices are saved, and one that fails goes back', async ({ page, family }) => {

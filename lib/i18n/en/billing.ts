@@ -2,7 +2,8 @@ export const billing = {
   title: 'Subscription',
   status: { trial: 'Free trial', trialOver: 'Trial ended', active: 'Active', expired: 'Expired' },
   summary: {
-    trial: '{{count}} of {{total}} free sessions left',
+    trial_one: '{{count}} of {{total}} free sessions left',
+    trial_other: '{{count}} of {{total}} free sessions left',
     trialOver: 'No free sessions left',
     active: 'Renews on {{date}}, unless cancelled',
     renewing: 'Waiting for the store to confirm the renewal',

@@ -4,7 +4,10 @@ export const billing: Ukrainian<'billing'> = {
   title: 'Підписка',
   status: { trial: 'Пробна', trialOver: 'Не оформлена', active: 'Активна', expired: 'Закінчилася' },
   summary: {
-    trial: 'Залишилося {{count}} з {{total}} безкоштовних занять',
+    trial_one: 'Ще {{count}} безкоштовне заняття з\u00A0{{total}}',
+    trial_few: 'Ще {{count}} безкоштовні заняття з\u00A0{{total}}',
+    trial_many: 'Ще {{count}} безкоштовних занять із\u00A0{{total}}',
+    trial_other: 'Ще {{count}} безкоштовного заняття з\u00A0{{total}}',
     trialOver: 'Безкоштовні заняття закінчилися',
     active: 'Поновиться {{date}}, якщо її не скасовано',
     renewing: 'Чекаємо, поки магазин підтвердить поновлення',

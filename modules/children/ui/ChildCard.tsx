@@ -9,7 +9,7 @@ import { Avatar } from '@/components/layout/Avatar';
 import { Card } from '@/components/layout/Card';
 import { Text } from '@/components/Text';
 import { useFormat } from '@/lib/i18n/useFormat';
-import { makeStyles } from '@/lib/theme';
+import { makeStyles, useIsLargeText } from '@/lib/theme';
 import type { Child } from '@/schemas/children';
 
 import { OutcomeCounts } from './OutcomeCounts';
@@ -19,6 +19,7 @@ type Props = { child: Child };
 
 export function ChildCard({ child }: Props) {
   const styles = useStyles();
+  const largeText = useIsLargeText();
   const { t } = useTranslation('children');
   const format = useFormat();
   const { id, name, lastStudiedAt, lockedUntil } = child;
@@ -26,7 +27,7 @@ export function ChildCard({ child }: Props) {
   return (
     <Card aria-label={name} style={styles.card}>
       <View style={styles.head}>
-        <Avatar name={name} />
+        {!largeText && <Avatar name={name} />}
         <View style={styles.titles}>
           <Text role="heading" variant="cardTitle">
             {name}
