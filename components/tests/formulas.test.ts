@@ -12,6 +12,7 @@ test.each(['What is 11 − 3?', 'Чи x = 4?', 'Try again.', '1914', ''])('“%s
 test.each([
   ['Divide by 2: x = 4.', 'Divide by 2: x~=~4.'],
   ['Поглянь: 2x + 3 = 11 і далі', 'Поглянь: 2x~+~3~=~11 і далі'],
+  ['Call 0800 1111.', 'Call 0800~1111.'],
   ['So 1200 + 3400 + 5600 = 10200', 'So 1200 + 3400 + 5600 = 10200'],
 ])('only a short formula is kept on one line in “%s”', (text, kept) => {
   expect(keepFormulasWhole(text).replaceAll('\u00A0', '~')).toBe(kept);
