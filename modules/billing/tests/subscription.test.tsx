@@ -76,9 +76,9 @@ test('the production store adapter shows no price and grants nothing', async () 
 });
 
 test.each([
-  [14, 'Залишилося 1 з 15 безкоштовних занять'],
-  [12, 'Залишилося 3 з 15 безкоштовних занять'],
-  [4, 'Залишилося 11 з 15 безкоштовних занять'],
+  [14, 'Ще 1 безкоштовне заняття з 15'],
+  [12, 'Ще 3 безкоштовні заняття з 15'],
+  [4, 'Ще 11 безкоштовних занять із 15'],
 ])('after %i sessions, the rest are counted in Ukrainian', async (trialSessionsUsed, text) => {
   await openAsParent('/parent/settings', { family: { trialSessionsUsed }, locale: 'uk' });
   expect(await screen.findByText(text)).toBeOnTheScreen();
