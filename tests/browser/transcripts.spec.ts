@@ -113,7 +113,9 @@ test('a transcript shows the photo, each verdict and the outcome', async ({ page
   await expectAccessible(page);
 
   for (const { role, text } of (await session.read()).messages.slice(1)) {
-    const bubble = group(page, role === 'child' ? 'Mia' : 'Tutor').filter({ hasText: text });
+    const bubble = group(page, role === 'child' ? 'Mia' : 'Tutor').filter({
+      hasText: text.replaceAll('\n', ''),
+    });
     await bubble.scrollIntoViewIfNeeded();
   }
   await expect(group(page, 'Mia').filter({ hasText: 'x = 5' })).toContainText('Correct');

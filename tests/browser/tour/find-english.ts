@@ -3,6 +3,8 @@ import { LANGUAGE_NAMES } from '../../../modules/tutor/logic/lesson-languages.ts
 const SAME_IN_UKRAINIAN = [
   ...['Askling', 'Facebook', 'facebook.com', 'App Store', 'Google Play', 'PIN', 'Wi-Fi', 'ZIP'],
   ...Object.entries(LANGUAGE_NAMES).flatMap(([code, name]) => [name, code.toUpperCase()]),
+  // The helpline follows the device's country, and the tests' device is British.
+  'Childline',
   // The stand-in for the phone's own banners, which is no part of the app.
   'System notifications',
 ];
