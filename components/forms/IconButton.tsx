@@ -1,7 +1,5 @@
-import { ActivityIndicator } from 'react-native';
-
 import { Icon, type IconName } from '@/components/Icon';
-import { makeStyles, useInk, useTheme, type Tone } from '@/lib/theme';
+import { makeStyles, useTheme, type Tone } from '@/lib/theme';
 
 import { Touchable } from './Touchable';
 import { buttonLook, type ButtonVariant } from './button-look';
@@ -13,7 +11,6 @@ type Props = {
   onPress: () => unknown;
   variant?: ButtonVariant;
   tone?: Tone;
-  busy?: boolean;
   disabled?: boolean;
 };
 
@@ -23,25 +20,18 @@ export function IconButton({
   onPress,
   variant = 'plain',
   tone = 'grey',
-  busy = false,
   disabled = false,
 }: Props) {
   const styles = useStyles();
   const { surface, ink } = buttonLook(useTheme(), variant, tone);
-  const spinnerColor = useInk(ink.color, ink.onTint);
   return (
     <Touchable
       aria-label={label}
-      aria-busy={busy}
       onPress={() => void onPress()}
-      disabled={disabled || busy}
+      disabled={disabled}
       style={[styles.button, surface]}
     >
-      {busy ? (
-        <ActivityIndicator color={spinnerColor} aria-hidden />
-      ) : (
-        <Icon name={icon} {...ink} />
-      )}
+      <Icon name={icon} {...ink} />
     </Touchable>
   );
 }

@@ -29,13 +29,13 @@ export const billing = {
       name: 'Family, monthly',
       per: 'a month',
       terms:
-        'Renews automatically at {{price}} a month, charged to your {{store}} account. Cancel there any time, up to 24 hours before it renews.',
+        'Renews automatically at {{price}} a month, charged to your {{store}} account. Cancel there any time, at least 24 hours before it renews.',
     },
     year: {
       name: 'Family, yearly',
       per: 'a year',
       terms:
-        'Renews automatically at {{price}} a year, charged to your {{store}} account. Cancel there any time, up to 24 hours before it renews.',
+        'Renews automatically at {{price}} a year, charged to your {{store}} account. Cancel there any time, at least 24 hours before it renews.',
     },
   },
   noStore: {
