@@ -33,4 +33,4 @@ export function languageOf(text: string, expected: LessonLanguage): LessonLangua
 }
 
 export const chatLanguage = ({ history, lessonLanguage }: Lesson) =>
-  history.at(-1)?.language ?? lessonLanguage;
+  history.findLast(({ role }) => role === 'child')?.language ?? lessonLanguage;

@@ -3,6 +3,7 @@ import type { Judged, Safety, Solution } from '../../../schemas/sessions.ts';
 import type { AnswerKey } from '../answers/index.ts';
 import type { StoredMessage } from '../sessions/messages.ts';
 import type { Progress } from './progress.ts';
+import { languageOf } from './language.ts';
 
 /** What the opening works out about a session's one question. No route returns it. */
 export type LessonKey = AnswerKey & {
@@ -39,6 +40,7 @@ export type ChildMessage = { text: string; imageKey: string | null };
 /** What a turn decided, before any of it is stored. */
 export type PlayedTurn = {
   reply: string;
+  /** The child's language, which a model's reply does not always keep to. */
   language: LessonLanguage;
   safety: Safety;
   judged: Judged;
@@ -66,12 +68,13 @@ export const plainTurn = (lesson: Lesson, reply: string, language: LessonLanguag
 });
 
 export const childLine = ({ text, imageKey }: ChildMessage, turn: PlayedTurn): ChatLine => ({
-  ...tutorLine(turn),
   role: 'child',
   text,
   imageKey,
   judged: turn.judged,
   claim: turn.claim,
+  safety: turn.safety,
+  language: turn.language,
 });
 
 export const tutorLine = ({ reply, safety, language }: PlayedTurn): ChatLine => ({
@@ -81,7 +84,7 @@ export const tutorLine = ({ reply, safety, language }: PlayedTurn): ChatLine => 
   judged: null,
   claim: null,
   safety,
-  language,
+  language: languageOf(reply, language),
 });
 
 export const unflagged = (history: ChatLine[]) => history.filter(({ safety }) => safety === 'ok');

@@ -1,4 +1,4 @@
-const plain = (text: string) => text.toLowerCase().replace(/\s+/g, '');
+const plain = (text: string) => text.toLowerCase().replace(/[\s'’ʼ]+/g, '');
 
 export const sameWording = (first: string, second: string) => plain(first) === plain(second);
 

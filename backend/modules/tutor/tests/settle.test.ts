@@ -228,3 +228,40 @@ describe('what counts as an attempt', () => {
     expect(messages.flatMap(({ hintLevel }) => hintLevel ?? [])).toEqual([0, 1, 2, 3, 3, 3]);
   });
 });
+
+describe('a weak model', () => {
+  const closing = { judged: 'correct', reply: 'That is the correct answer.' };
+
+  test.each([
+    ['8', 'x = 4', TEXTS.en.verdicts.rightStep],
+    ['my brother is here', '4', TEXTS.en.verdicts.noAnswer],
+  ])('that takes "%s" for the end does not get to say so', async (text, claim, leadIn) => {
+    const chat = await openChat();
+    expect(await chat.exchange(text, { ...closing, claim })).toMatchObject({
+      judged: 'not_attempt',
+      reply: `${leadIn} ${TEXTS.en.nudges[0]}`,
+    });
+  });
+
+  test('that parrots the child is replaced by the hint', async () => {
+    const chat = await openChat();
+    const turn = await chat.exchange('I don’t know', {
+      reply: "I don't know",
+      suggestedHintLevel: 1,
+    });
+    expect(turn.reply).toBe('Think of a balance.');
+  });
+
+  test('that slips into English does not take the fixed texts with it', async () => {
+    const question = '¿Cuál es el valor de x en la ecuación 2x+3=11?';
+    const english = 'What could you do to both sides of the equation first?';
+    const chat = await openChat(
+      { question, language: 'es', reply: english },
+      { lessonLanguage: 'es' }
+    );
+    const turn = await chat.exchange('x = 4', { judged: 'incorrect' });
+    expect(turn.reply).toBe(TEXTS.es.verdicts.right);
+    const { messages } = await chat.read();
+    expect(messages.map(({ language }) => language)).toEqual(['es', 'en', 'es', 'es']);
+  });
+});

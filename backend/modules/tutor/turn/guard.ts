@@ -36,7 +36,7 @@ export function safeReply(moment: Moment) {
 
 /**
  * What the child reads in place of the model's draft. A draft that gives the answer away is
- * rewritten once. One that was said before is not worth a second call.
+ * rewritten once. One that repeats the tutor or the child is not worth a second call.
  */
 export async function guard(
   moment: Moment,
@@ -48,6 +48,7 @@ export async function guard(
     reply = toSchoolbook((await rewrite(reply))?.reply ?? '');
     if (leaks(moment, reply)) return safeReply(moment);
   }
-  const wasSaid = tutorReplies(moment.lesson.history).some((said) => sameWording(said, reply));
+  const earlier = [...tutorReplies(moment.lesson.history), moment.message.text];
+  const wasSaid = earlier.some((said) => sameWording(said, reply));
   return wasSaid || isBlank(reply) ? safeReply(moment) : reply;
 }

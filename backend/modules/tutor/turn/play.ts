@@ -56,7 +56,7 @@ async function playOpening(ask: Ask, lesson: Lesson, sent: ChildMessage): Promis
 
   const { opened, draft } = await verifyKey(ask, lesson, message, model);
   const keyed = { ...lesson, key: opened.key };
-  const { language } = opened.key;
+  const language = languageOf(message.text, opened.key.language);
   const { photoRead, showYourWay } = TEXTS[language];
   // A reply that passes judgement on the opening would confirm an answer that came with it.
   const isJudged = model.judged !== 'not_attempt';
@@ -105,7 +105,7 @@ async function playGuidance(
   const reply = await chooseReply();
 
   return {
-    ...plainTurn(lesson, reply, languageOf(reply, language)),
+    ...plainTurn(lesson, reply, language),
     judged,
     claim,
     progress,

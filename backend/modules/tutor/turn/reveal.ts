@@ -1,5 +1,5 @@
 import { readTask, statesAnswer } from '../../answers/index.ts';
-import { chatLanguage, languageOf } from '../language.ts';
+import { chatLanguage } from '../language.ts';
 import { plainTurn, type KeyedLesson, type LessonKey, type PlayedTurn } from '../lesson.ts';
 import { advance } from '../progress.ts';
 import { revealPrompt } from '../prompts/index.ts';
@@ -38,7 +38,7 @@ export async function playReveal(ask: Ask, lesson: KeyedLesson): Promise<PlayedT
   const reply = [...steps.map((step, index) => `${index + 1}. ${step}`), answerLine].join('\n');
 
   return {
-    ...plainTurn(lesson, reply.trim(), languageOf(reply, language)),
+    ...plainTurn(lesson, reply.trim(), language),
     solution: { steps, answer },
     progress: advance(progress, 'reveal', attemptLimit),
   };

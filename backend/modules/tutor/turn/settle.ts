@@ -52,6 +52,12 @@ function isOnlyAStep(key: LessonKey, text: string, claim: string | null) {
   return isWorking || (claim === null && (isBareValue(key, text) || lacksAnswer(key, text)));
 }
 
+/** A model that saw a final answer where there is none, and asks nothing more, strands the child. */
+function overruleClosingWords(key: LessonKey, { message, model }: Evidence) {
+  if (!model.claim || model.reply.includes('?')) return undefined;
+  return isBareValue(key, message.text) ? 'rightStep' : 'noAnswer';
+}
+
 /** The tutor ended on a plain sum, and this is its result. */
 function answersTutorsSum({ key, history }: KeyedLesson, text: string) {
   const { language } = key;
@@ -85,7 +91,7 @@ async function weigh(ask: Ask, lesson: KeyedLesson, evidence: Evidence): Promise
   }
   if (verdict === 'unknown') {
     if (!message.imageKey && isOnlyAStep(key, message.text, claim)) {
-      return { judged: 'not_attempt', claim: null };
+      return { judged: 'not_attempt', claim: null, overruled: overruleClosingWords(key, evidence) };
     }
     return isRevealInDisguise(key, evidence, claim) ? { ...agreed, overruled: 'right' } : agreed;
   }
