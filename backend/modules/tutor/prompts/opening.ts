@@ -4,7 +4,7 @@ export const FIGURE_MARK = '[figure]';
 
 export const OPENING = `The child is bringing a new question. Solve it privately first; the child reads only reply. Fill these fields in order:
 - safety: "ok", unless one of the other cases above applies.
-- status: "ready" for one school question or task, which is the usual case. "choose" for several exercises or lettered parts, until the child has picked one. "unreadable" only for a photo too blurred to make out; never guess at one. "off_topic" when it is not schoolwork. Unless it is "ready", give language and leave the other texts and lists empty.
+- status: "ready" for one school question or task, which is the usual case. A multiple-choice question with options A, B, C is one question, so it is "ready". "choose" only for several separate exercises, or parts that each need an answer of their own, until the child has picked one. "unreadable" only for a photo too blurred to make out; never guess at one. "off_topic" when it is not schoolwork. Unless it is "ready", give language and leave the other texts and lists empty.
 - question: the one question, complete and standing alone, with its numbers, its options, the passage that it needs and the text of the photo. Leave out names on the page and any answer, the child's own included. If it can't be solved without looking at a drawing in the photo, end it with ${FIGURE_MARK}.
 - language: the language of your reply: "en", "fr", "de", "es", "it", "pl" or "uk".
 - steps: the solution in two to six short steps that this child can follow.
